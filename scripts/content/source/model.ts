@@ -23,6 +23,11 @@ export interface PrintedFormula extends Place {
   display: boolean;
 }
 
+/** One paragraph, heading, title, list item, cell or choice, with its marks. */
+export interface Prose extends Place {
+  text: string;
+}
+
 export type Directed<Item> = Item & Place & { directives: Directive[] };
 
 /** All that the text files in one topic's folder say. */
@@ -41,4 +46,11 @@ export interface TopicSource {
   quiz: Omit<Quiz, 'questions'> & { questions: Directed<QuizQuestion>[] };
   /** Every formula in those files, in order. Those in a quiz's wrong choices are marked. */
   formulas: (PrintedFormula & { inWrongChoice: boolean })[];
+  /** All the text that the student reads, in order. */
+  prose: Prose[];
+  figureUses: (Place & { figureId: string })[];
+  /** The length of the explanation, a formula counting as one word. */
+  wordCount: number;
+  /** Where the details that concern other topics were written. */
+  places: Record<'order' | 'prerequisites', Place>;
 }
