@@ -1,0 +1,2 @@
+export { sqliteDevice } from './fakes/sqlite';
+export { eraseDevice, launchApp } from './launchApp';
