@@ -1,0 +1,96 @@
+import type { IndexedTopic, SearchIndex } from '@/types/search';
+
+import { IN_SUMMARY, NAME_SLOTS, readPostings, TEXT_SLOTS } from './postings';
+import { matchWord, type WordMatch } from './vocabulary';
+
+const FIELD_SCORES = { titlePrefix: 3, titleOrAlias: 2, summary: 1.5, body: 1 };
+/** Small enough that a typo in the best field scores below an exact word in the worst. */
+const TYPO_SHARE = 0.25;
+/** Shorter words turn up inside longer ones by chance, as "sin" does in "factorising". */
+const MIN_INFIX_LETTERS = 4;
+
+/** What a query found. The arrays run parallel to the index's topics. */
+export interface Tally {
+  scores: Float64Array;
+  wordsFound: Uint8Array;
+  mentions: Uint16Array;
+  /** How many of the query's words each name holds, weighted by likeness, by name posting. */
+  nameOverlaps: Map<number, number>;
+}
+
+type Matches = Map<number, WordMatch>;
+
+/** The topics whose title starts with the query. */
+function findTitlePrefixes(index: SearchIndex, matchesByWord: Matches[]): Set<number> {
+  const spellings = matchesByWord.map(
+    (matches) => new Set([...matches.keys()].map((position) => index.words[position]))
+  );
+  const topics = new Set<number>();
+  index.topics.forEach(({ titleWords }, topic) => {
+    if (spellings.every((known, at) => known.has(titleWords[at]))) topics.add(topic);
+  });
+  return topics;
+}
+
+/** Adds one word's best field in each topic to the tally. */
+function tallyWord(
+  index: SearchIndex,
+  word: string,
+  matches: Matches,
+  titlePrefixes: Set<number>,
+  tally: Tally
+): void {
+  const best = new Float64Array(index.topics.length);
+  const likenessInName = new Map<number, number>();
+  const offer = (topic: number, score: number) => {
+    if (score > (best[topic] as number)) best[topic] = score;
+  };
+  const isKnownWord = [...matches.values()].some(({ isTypo }) => !isTypo);
+
+  for (const [position, { likeness, isTypo }] of matches) {
+    const share = isTypo && isKnownWord ? TYPO_SHARE : 1;
+    for (const posting of readPostings(index.namePostings[position])) {
+      const name = posting % NAME_SLOTS;
+      const topic = (posting - name) / NAME_SLOTS;
+      likenessInName.set(posting, Math.max(likeness, likenessInName.get(posting) ?? 0));
+      if (name === 0 && titlePrefixes.has(topic)) offer(topic, share * FIELD_SCORES.titlePrefix);
+      else if (name <= (index.topics[topic] as IndexedTopic).aliasCount) {
+        offer(topic, share * FIELD_SCORES.titleOrAlias);
+      }
+    }
+    for (const posting of readPostings(index.textPostings[position])) {
+      const slot = posting % TEXT_SLOTS;
+      const topic = (posting - slot) / TEXT_SLOTS;
+      offer(topic, share * (slot >= IN_SUMMARY ? FIELD_SCORES.summary : FIELD_SCORES.body));
+      if (share === 1) (tally.mentions[topic] as number) += slot % IN_SUMMARY;
+    }
+  }
+
+  index.topics.forEach(({ titleWords }, topic) => {
+    if (word.length >= MIN_INFIX_LETTERS && titleWords.join(' ').includes(word)) {
+      offer(topic, FIELD_SCORES.titleOrAlias);
+    }
+    const score = best[topic] as number;
+    (tally.scores[topic] as number) += score;
+    if (score >= FIELD_SCORES.body) (tally.wordsFound[topic] as number)++;
+  });
+  for (const [posting, likeness] of likenessInName) {
+    tally.nameOverlaps.set(posting, (tally.nameOverlaps.get(posting) ?? 0) + likeness);
+  }
+}
+
+export function tallyQuery(index: SearchIndex, words: string[]): Tally {
+  const size = index.topics.length;
+  const tally: Tally = {
+    scores: new Float64Array(size),
+    wordsFound: new Uint8Array(size),
+    mentions: new Uint16Array(size),
+    nameOverlaps: new Map(),
+  };
+  const matchesByWord = words.map((word) => matchWord(index.words, word));
+  const titlePrefixes = findTitlePrefixes(index, matchesByWord);
+  matchesByWord.forEach((matches, at) =>
+    tallyWord(index, words[at] as string, matches, titlePrefixes, tally)
+  );
+  return tally;
+}
