@@ -12,6 +12,9 @@ export async function loadFigures(
 ): Promise<{ figures: Figure[]; problems: Problem[] }> {
   const file = path.join(folder, 'figures.ts');
   if (!existsSync(file)) return { figures: [], problems: [] };
+  // The author's line can lie deeper than the ten frames that an error keeps by default.
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 100;
   try {
     const drawn: FigureModule = createRequire(__filename)(path.resolve(file));
     if (!drawn.default) throw new Error('Export the figures: export default { main: figure(…) }.');
@@ -24,5 +27,7 @@ export async function loadFigures(
     const { message, stack = '' } = thrown as Error;
     const line = Number(/[\\/]figures\.ts:(\d+)/.exec(stack)?.[1] ?? 1);
     return { figures: [], problems: [{ file, line, message }] };
+  } finally {
+    Error.stackTraceLimit = stackTraceLimit;
   }
 }

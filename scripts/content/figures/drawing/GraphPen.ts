@@ -127,7 +127,7 @@ export class GraphPen extends ShapePen {
 
   bar(from: number, to: number, height: number, look: Look = {}) {
     const { tone = look.fill ?? 'blue', label = '' } = look;
-    const style = { tone, fill: tone, opacity: 0.3, thin: true, ...look, label: undefined };
+    const style = { fill: tone, opacity: 0.3, thin: true, ...look, tone, label: undefined };
     this.polygon(corners({ x: [from, to], y: [0, height] }), style);
     this.label([(from + to) / 2, height], label, { side: 'above' });
   }

@@ -32,6 +32,12 @@ export function overlaps(a: Bounds, b: Bounds): boolean {
   return a.x[0] < b.x[1] && b.x[0] < a.x[1] && a.y[0] < b.y[1] && b.y[0] < a.y[1];
 }
 
+export function segmentsCross([a, b]: [Point, Point], [c, d]: [Point, Point]): boolean {
+  const turn = (p: Point, q: Point, r: Point) =>
+    (q[0] - p[0]) * (r[1] - p[1]) - (q[1] - p[1]) * (r[0] - p[0]);
+  return turn(a, b, c) * turn(a, b, d) < 0 && turn(c, d, a) * turn(c, d, b) < 0;
+}
+
 /** The part of a segment inside the bounds (Liang–Barsky). */
 export function clipSegment(a: Point, b: Point, bounds: Bounds): [Point, Point] | undefined {
   let enter = 0;

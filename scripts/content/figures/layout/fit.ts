@@ -35,13 +35,13 @@ export interface LaidPanel {
 
 function paintAtWidth(scene: Scene, width: number): Sheet {
   const { bounds, equal, height, scale = Infinity } = scene;
-  const [fitX, fitY] = [width / extent(bounds.x), height / extent(bounds.y)];
+  const [fitX, fitY] = [width / (extent(bounds.x) || 1e-9), height / (extent(bounds.y) || 1e-9)];
   const both = Math.min(fitX, fitY, scale);
   const [scaleX, scaleY] = equal ? [both, both] : [fitX, fitY];
   const [centreX, centreY] = middle(bounds);
   const at = (point: Point): Point => {
     const [x, y] = flattened(point);
-    return [(x - centreX) * scaleX || 0, (y - centreY) * scaleY || 0];
+    return [(x - centreX) * scaleX, (y - centreY) * scaleY];
   };
   const sheet = new Sheet(at, [0, 0], scaleX);
   scene.paint(sheet);

@@ -1,4 +1,4 @@
-import { boundsAround, clipSegment, overlaps, type Bounds } from '../geometry/boxes';
+import { boundsAround, clipSegment, overlaps, segmentsCross, type Bounds } from '../geometry/boxes';
 import { distance, neighbours, type Point, type Span } from '../geometry/points';
 import { ellipsePoints, simplified } from '../geometry/tracing';
 import { LAYERS, RANKS, type LabelRequest, type Sheet, type Stroke } from './sheet';
@@ -6,6 +6,7 @@ import { LAYERS, RANKS, type LabelRequest, type Sheet, type Stroke } from './she
 export type PlacedLabel = Pick<LabelRequest, 'block' | 'tone'> & { centre: Point };
 
 const CROSSING_COST = 25;
+const CUT_OFF_COST = 15;
 const OVERHANG_COST = 0.25;
 
 function obstacleSegments({ outline, layer }: Stroke): [Point, Point][] {
@@ -33,12 +34,14 @@ function rankedPlaces(request: LabelRequest, obstacles: [Point, Point][], across
   const { block, tone, rank } = request;
   return request
     .spots(block.width, block.height)
-    .flatMap(({ centre, cost }) => {
+    .flatMap(({ centre, cost, tether }) => {
       const box = boundsAround(centre, block.width + 3, block.height + 3);
       const crossing = crossingCost(box, obstacles);
       const overhang = Math.max(0, across[0] - box.x[0], box.x[1] - across[1]);
       if (crossing > 0 && rank === RANKS.spare) return [];
-      return [{ block, tone, centre, cost: cost + crossing + overhang * OVERHANG_COST }];
+      const isCutOff = tether && obstacles.some((line) => segmentsCross(line, [tether, centre]));
+      const total = cost + crossing + overhang * OVERHANG_COST + (isCutOff ? CUT_OFF_COST : 0);
+      return [{ block, tone, centre, cost: total }];
     })
     .sort((a, b) => a.cost - b.cost);
 }

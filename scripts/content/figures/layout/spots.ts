@@ -12,7 +12,14 @@ import {
 import type { Point } from '../geometry/points';
 
 /** Where a label of a given size may be centred, in px, and how much each place is disliked. */
-export type Spots = (width: number, height: number) => { centre: Point; cost: number }[];
+export type Spots = (width: number, height: number) => Spot[];
+
+interface Spot {
+  centre: Point;
+  cost: number;
+  /** Just beside the thing named. No other line should run between here and the label. */
+  tether?: Point;
+}
 
 export const SIDE_ANGLES = {
   right: 0,
@@ -74,7 +81,7 @@ export function besideLine(pieces: (readonly Point[])[], preference: LinePrefere
   for (const [a, b] of pieces.flatMap((piece) => neighbours(piece))) {
     const count = 2 * Math.ceil(distance(a, b) / 12) || 1;
     for (const index of steps(0, count)) {
-      const anchor = along(a, b, index / count);
+      const anchor = along(a, b, clamped(index / count, [0.01, 0.99]));
       const last = stations.at(-1);
       if (last && distance(last.anchor, anchor) < 3) continue;
       stations.push({ anchor, heading: direction(a, b) });
@@ -85,6 +92,7 @@ export function besideLine(pieces: (readonly Point[])[], preference: LinePrefere
       [heading + 90, heading - 90].flatMap((angle) =>
         [0, 4].map((extra) => ({
           centre: clearOf(anchor, angle, 4 + extra, width, height),
+          tether: polar(1.5, angle, anchor),
           cost: extra + distance(anchor, near) * pull + deviation(angle, wanted) * (side ? 40 : 5),
         }))
       )

@@ -46,9 +46,10 @@ export function measureText(caption: Caption, size = LABEL_SIZE): TextBlock {
   let height = -LINE_GAP;
   const lines = texts.map((latex) => {
     const { width, ascent, depth } = measureLine(latex);
-    // Words share a baseline with their neighbours whether or not they have tall or low letters.
+    // Words and ticks share a baseline with their neighbours, however tall their letters are.
     const isProse = latex.includes('\\text{');
-    const drop = height + LINE_GAP + (Math.max(ascent, isProse ? 760 : 0) * size) / 1000;
+    const leastAscent = isProse ? 760 : size === SMALL_LABEL_SIZE ? 680 : 0;
+    const drop = height + LINE_GAP + (Math.max(ascent, leastAscent) * size) / 1000;
     height = drop + (Math.max(depth, isProse ? 220 : 0) * size) / 1000;
     return { latex, width: (width * size) / 1000, drop };
   });

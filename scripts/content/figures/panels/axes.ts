@@ -47,8 +47,8 @@ function gridLines({ x, y, grid = true }: AxesOptions, xTicks: Tick[], yTicks: T
 function tickSpots(at: Point, outward: number, mayCross: boolean): Spots {
   return (width, height) =>
     (mayCross ? [0, 180] : [0]).flatMap((turn) =>
-      [0, -0.5, 0.5, -1, 1].map((slide) => {
-        const reach = (outward === 180 ? height : Math.min(width, 16)) / 2 + 3;
+      [0, -0.35, 0.35, -0.7, 0.7, -1, 1].map((slide) => {
+        const reach = (outward === 180 ? height : Math.min(width, 26)) / 2 + 3;
         const anchor = polar(slide * reach, outward + 90, at);
         const centre = clearOf(anchor, outward + turn, TICK_GAP, width, height);
         return { centre, cost: Math.abs(slide) * 8 + turn / 10 };

@@ -17,6 +17,7 @@ export interface TreeNode {
 
 type Positioned = { node: TreeNode; at: Point };
 
+const FAMILY_GAP = 0.4;
 const STEP = { right: 42, down: 44 };
 
 function nodeSize({ label = '' }: TreeNode): [number, number] {
@@ -59,6 +60,8 @@ export function tree(options: PanelOptions & { grow?: 'right' | 'down' }, root: 
     const children = (node.children ?? []).map((child) => position(child, depth + 1));
     const [x, y] =
       children.length > 0 ? centroid(children.map(({ at }) => at)) : [leaves, -leaves++];
+    // Branch labels need more room between families than within one.
+    if (growsRight && children.length > 0 && depth > 0) leaves += FAMILY_GAP;
     const placed: Positioned = { node, at: growsRight ? [depth, y] : [x, -depth] };
     deepest = Math.max(deepest, depth);
     pen.record([placed.at], (sheet) => {
