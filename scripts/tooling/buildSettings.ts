@@ -19,12 +19,14 @@ const buildSettingsSchema = appSettingsSchema.extend({
   ),
 });
 
+export function isStoreBuild(environment: Environment): boolean {
+  return environment.STORE_BUILD === '1' || environment.EAS_BUILD_PROFILE === 'production';
+}
+
 /** Checks every setting. A store build also refuses placeholders and the test store. */
 export function readBuildSettings(environment: Environment) {
   const settings = readSettings(buildSettingsSchema, environment);
-  if (environment.STORE_BUILD !== '1' && environment.EAS_BUILD_PROFILE !== 'production') {
-    return settings;
-  }
+  if (!isStoreBuild(environment)) return settings;
 
   const problems = Object.entries(settings)
     .filter(([, value]) => PLACEHOLDER.test(String(value)))

@@ -7,17 +7,14 @@ export function run(command: string, settings: Record<string, string> = {}): voi
   execSync(command, { stdio: 'inherit', env: { ...process.env, ...settings } });
 }
 
-/** A release build. `store` is the value of EXPO_PUBLIC_STORE. */
-export function exportApp(platforms: string[], folder: string, store: 'test' | '' = ''): void {
-  const targets = platforms.map((platform) => `--platform ${platform}`).join(' ');
-  // The Hermes compiler has no build for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
-  run(`expo export ${targets} --output-dir "${folder}" ${bytecode}`, {
+/** A release build, with the store that `store` names whatever the environment says. */
+export function exportApp(options: string, folder: string, store: 'test' | 'real'): void {
+  run(`expo export ${options} --source-maps --output-dir "${folder}"`, {
     EXPO_OFFLINE: '1',
-    ...(store && { EXPO_PUBLIC_STORE: store }),
+    EXPO_PUBLIC_STORE: store,
   });
 }
 
 export function exportTestWebBuild(): void {
-  exportApp(['web'], TEST_WEB_DIR, 'test');
+  exportApp('--platform web', TEST_WEB_DIR, 'test');
 }
