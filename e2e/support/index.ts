@@ -33,3 +33,10 @@ export async function expectAccessible(page: Page) {
   }));
   expect(found, 'axe violations').toEqual([]);
 }
+
+/** Starts a trial in the test store through the Paywall, and ends on the Topics tab. */
+export async function startTrial(page: Page) {
+  await page.goto('/paywall');
+  await page.getByRole('button', { name: 'Start free trial' }).click();
+  await expect(page).toHaveURL(/\/topics$/);
+}

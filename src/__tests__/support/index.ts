@@ -1,2 +1,3 @@
 export { sqliteDevice } from './fakes/sqlite';
 export { eraseDevice, launchApp } from './launchApp';
+export { startTrial } from './startTrial';

@@ -9,20 +9,17 @@ const PLAN_NAMES: Record<Period['unit'], string> = {
   year: 'Yearly',
 };
 
-const STATUS: Record<EntitlementState, (date: string | null) => [title: string, detail: string]> = {
-  none: () => ['Free', 'See what Pro adds'],
-  trial: (date) => ['Trial', date ? `Ends ${date}` : 'Everything is unlocked'],
-  active: (date) => ['Active', date ? `Paid until ${date}` : 'Everything is unlocked'],
-  grace: (date) => [
-    'Payment problem',
-    `Update your payment method in the store${date ? ` by ${date}` : ''} to keep Pro`,
-  ],
-  expired: (date) => ['Expired', date ? `Ended ${date}` : 'Subscribe to unlock Pro again'],
-};
-
 export function describeEntitlement({ state, expiresAt }: Entitlement) {
-  const [title, detail] = STATUS[state](expiresAt && format(expiresAt, 'd MMMM yyyy'));
-  return { title, detail };
+  const dated = (lead: string) => (expiresAt ? `${lead} ${format(expiresAt, 'd MMMM yyyy')}` : '');
+  const messages: Record<EntitlementState, string> = {
+    none: 'Free',
+    trial: `Trial${dated(' until')}`,
+    active: `Active${dated(' until')}`,
+    grace: `Payment problem. Update your payment method in the store${dated(' by')} to keep Pro.`,
+    expired: `Expired${dated(' on')}`,
+  };
+  const kind = state === 'trial' || state === 'active' ? 'success' : 'info';
+  return { message: messages[state], kind } as const;
 }
 
 function lengthOf({ count, unit }: Period): string {
@@ -40,3 +37,22 @@ export function describePlan({ price, period, trial }: Plan) {
     charge: trial ? `Free for ${lengthOf(trial)}, then ${cost}.` : `${cost}, starting today.`,
   };
 }
+
+export const BILLING_NOTICES = {
+  unreachable: { message: 'Store unavailable, try again', kind: 'error' },
+  failed: {
+    message: 'The purchase failed. Check your payment method in the store and try again.',
+    kind: 'error',
+  },
+  pending: { message: 'Awaiting approval', kind: 'info' },
+  unconfirmed: {
+    message: 'The store has not confirmed the purchase yet. Try Restore in a moment.',
+    kind: 'error',
+  },
+  nothingToRestore: {
+    message: 'Nothing to restore: this store account has no active subscription.',
+    kind: 'info',
+  },
+  restored: { message: 'Pro is restored.', kind: 'success' },
+} as const;
+export type BillingNotice = (typeof BILLING_NOTICES)[keyof typeof BILLING_NOTICES];

@@ -33,7 +33,7 @@ export const createEntitlementSlice: StateCreator<EntitlementSlice> = (set, get)
       const entitlement = { ...answer, checkedAt: new Date().toISOString() };
       set({ entitlement, mustGoOnline: false });
       // A full disk must not fail a purchase. The next check writes again.
-      await cache.write(entitlement).catch(() => undefined);
+      await cache.save(entitlement).catch(() => undefined);
     }
     return answer;
   }
@@ -41,7 +41,7 @@ export const createEntitlementSlice: StateCreator<EntitlementSlice> = (set, get)
   return {
     entitlement: NEVER_CHECKED,
     mustGoOnline: false,
-    loadEntitlement: async () => set({ entitlement: await cache.read() }),
+    loadEntitlement: async () => set({ entitlement: await cache.load() }),
     checkEntitlement: () => ask(billing.getEntitlement),
     restoreEntitlement: () => ask(billing.restore),
   };

@@ -47,13 +47,13 @@ export const google: Storefront = {
         productIds.includes(productId) && purchaseState === 'purchased'
     );
     await acknowledge(paid);
-    if (paid.length === 0) return entitlementOf((await hasSubscribed.read()) ? 'expired' : 'none');
+    if (paid.length === 0) return entitlementOf((await hasSubscribed.load()) ? 'expired' : 'none');
 
-    await hasSubscribed.write(true);
+    await hasSubscribed.save(true);
     if (paid.every((purchase) => purchase.isSuspendedAndroid)) return entitlementOf('expired');
-    const end = await trialEnd.read();
+    const end = await trialEnd.load();
     return end && end > Date.now() ? entitlementOf('trial', end) : entitlementOf('active');
   },
 
-  noteOrder: (plan) => trialEnd.write(plan?.trial ? addPeriod(Date.now(), plan.trial) : null),
+  noteOrder: (plan) => trialEnd.save(plan?.trial ? addPeriod(Date.now(), plan.trial) : null),
 };

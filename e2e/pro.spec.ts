@@ -1,0 +1,111 @@
+import type { Page } from '@playwright/test';
+
+import { expect, expectAccessible, startTrial, test } from './support';
+
+const DAY = 24 * 60 * 60 * 1000;
+const LOCKED = /Pro, locked$/;
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const topicRows = (page: Page) => page.getByTestId(/^topic-row-/);
+
+/** Scrolls through the Topics list, which draws only the rows near the screen. */
+async function listTopics(page: Page, until = (_locked: string[]) => false) {
+  const locks = new Map<string, boolean>();
+  const ids = (locked: boolean) => [...locks].filter((it) => it[1] === locked).map(([id]) => id);
+  await topicRows(page).first().waitFor();
+  for (let seen = -1; seen < locks.size && !until(ids(true));) {
+    seen = locks.size;
+    const rows = await topicRows(page).evaluateAll((all) =>
+      all.map((row) => ({
+        id: row.getAttribute('data-testid')!.replace('topic-row-', ''),
+        label: row.querySelector('[aria-label]')!.getAttribute('aria-label')!,
+      }))
+    );
+    for (const { id, label } of rows) locks.set(id, LOCKED.test(label));
+    if (until(ids(true))) break;
+    await topicRows(page).last().scrollIntoViewIfNeeded();
+    await page.waitForTimeout(500);
+  }
+  return { open: ids(false), locked: ids(true) };
+}
+
+async function tapLockedTopic(page: Page) {
+  await page.goto('/topics');
+  const { locked } = await listTopics(page, (found) => found.length > 0);
+  const row = page.getByTestId(`topic-row-${locked[0]}`);
+  await row.getByRole('button', { name: LOCKED }).click();
+  return { id: locked[0], row };
+}
+
+test('Acceptance 1: a fresh install has more than 70 open topics, and Pro topics show a lock', async ({
+  page,
+}) => {
+  await page.goto('/topics');
+  const { open, locked } = await listTopics(page);
+  expect(open.length).toBeGreaterThan(70);
+  expect(open.length + locked.length).toBeGreaterThan(120);
+  expect(locked.length).toBeGreaterThan(0);
+});
+
+test('Acceptance 2: tapping a Pro topic opens the Paywall, which offers the free trial', async ({
+  page,
+}) => {
+  await tapLockedTopic(page);
+  await expect(page).toHaveURL(/\/paywall$/);
+  await expect(button(page, 'Start free trial')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('A purchase returns to the list that opened the Paywall, unlocked', async ({ page }) => {
+  const { row } = await tapLockedTopic(page);
+  await button(page, 'Start free trial').click();
+  await expect(page).toHaveURL(/\/topics$/);
+  await expect(row).toBeVisible();
+  await expect(button(page, LOCKED)).toHaveCount(0);
+});
+
+test('Acceptance 12: offline, Pro checked 2 days earlier opens, and Subscribe says the store is unavailable', async ({
+  page,
+  context,
+}) => {
+  const { id, row } = await tapLockedTopic(page);
+  await button(page, 'Start free trial').click();
+  await expect(row).toBeVisible();
+
+  // A browser cannot load the app offline, so only the store is cut off while it restarts.
+  await page.goto('/paywall');
+  await page.getByRole('radio', { name: 'Unreachable' }).click();
+  await expect(page.getByText('Store unavailable, try again')).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 2 * DAY);
+  await page.goto(`/topic/${id}/summary`);
+  await expect(page.getByTestId('formula').first()).toBeVisible();
+  await expect(button(page, 'Unlock')).toHaveCount(0);
+
+  await page.goto('/me');
+  await expect(button(page, /^Pro status, Trial/)).toBeVisible();
+  await expect(page.getByText(/go online/)).toHaveCount(0);
+  await context.setOffline(true);
+  await button(page, /^Pro status/).click();
+  await page.getByRole('radio', { name: 'Normal' }).click();
+  await button(page, 'Subscribe').click();
+  await expect(page.getByText('Store unavailable, try again')).toBeVisible();
+});
+
+test('After 7 days without the store, Pro stays open under a banner', async ({ page }) => {
+  await startTrial(page);
+  await page.goto('/paywall');
+  await page.getByRole('radio', { name: 'Unreachable' }).click();
+  await page.clock.setSystemTime(Date.now() + 8 * DAY);
+  await page.goto('/me');
+  await expect(page.getByText(/go online/)).toBeVisible();
+  await expect(button(page, /^Pro status, Trial/)).toBeVisible();
+});
+
+test("The test store's state survives a reload", async ({ page }) => {
+  await page.goto('/paywall');
+  await page.getByRole('radio', { name: 'Expired' }).click();
+  await expect(page.getByText(/^Expired on/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Expired' })).toBeChecked();
+  await expect(button(page, 'Subscribe')).toBeEnabled();
+});

@@ -1,0 +1,3 @@
+export { PlanPicker } from './PlanPicker';
+export { ProFeatures } from './ProFeatures';
+export { SubscriptionTerms } from './SubscriptionTerms';
