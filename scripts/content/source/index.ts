@@ -36,11 +36,8 @@ export function findTopicFolders(root = 'content'): Map<string, string> {
 function readCalculatorFile(id: string, file: string, findings: Findings): Calculator | null {
   const lines = existsSync(file) && readLines(file, findings);
   if (!lines) return null;
-  const { calculator, problems } = readCalculator(
-    id,
-    file,
-    lines.map(({ text }) => text).join('\n')
-  );
+  const entries = lines.map(({ text }) => text.replace(/^\w+:/, (key) => key.toLowerCase()));
+  const { calculator, problems } = readCalculator(id, file, entries.join('\n'));
   findings.problems.push(...problems);
   if (!calculator) return null;
   const placeHolding = (text: string) => ({
