@@ -17,6 +17,8 @@ const IMPLICATION = /^[⇒⇔⇐⟹⟺⟸∴]/;
 const CONJUNCTION = /^(and|or|so|if|for|where|when|with|then)$/;
 const OPENING = /^[([{⟨⌊⌈]$/;
 const CLOSING = /^[)\]}⟩⌋⌉]$/;
+const ENDS_OPERAND = /^[|‖,;!…⋯°′]$/;
+const WORD_SPACE = 0.25;
 const BULKY_KINDS = ['mfrac', 'msqrt', 'mroot', 'mrow', 'mtext'];
 
 /** The symbol that scripts or braces are attached to. */
@@ -43,7 +45,7 @@ function wordsOf(node: MmlNode, element: LiteElement, frame: Frame): Atom[] {
       words.push({ node, text: '', marks: [] });
     }
   }
-  return words.filter((word) => word.marks.length > 0);
+  return words;
 }
 
 /** MathJax draws one element for each child of a row, so the two trees are walked together. */
@@ -58,36 +60,39 @@ function atomsOf(node: MmlNode, element: LiteElement, parent: Frame): Atom[] {
   return [{ node, text: textOf(coreOf(node)), marks: marksOf(element, parent) }];
 }
 
+/** In ems, for an atom that draws nothing. */
 function spaceOf({ node }: Atom): number {
+  if (node.kind === 'mtext') return WORD_SPACE;
   return node.kind === 'mspace' ? parseFloat(String(node.attributes.get('width'))) : 0;
+}
+
+/** A break where no sign invites one: between words, or between factors. */
+function breakOfLastResort(before: Atom, after: Atom): BreakKind | undefined {
+  const [previous, next] = [coreOf(before.node), coreOf(after.node)];
+  if (before.node === after.node) return 'word';
+  if (previous.texClass === TEXCLASS.OP || /^[|‖/′]$/.test(after.text)) return undefined;
+  if (next.kind === 'mtext') return previous.kind === 'mn' ? 'bracketed' : 'factor';
+  const endsFactor = CLOSING.test(before.text) || BULKY_KINDS.includes(previous.kind);
+  return endsFactor || next.texClass === TEXCLASS.OP ? 'factor' : undefined;
 }
 
 function breakBetween(before: Atom, space: number, after: Atom): BreakKind | undefined {
   if (/^[,;.!]/.test(after.text) || CLOSING.test(after.text)) return undefined;
-  const previous = coreOf(before.node);
-  const isAfterOperator =
-    previous.kind === 'mo' && !CLOSING.test(before.text) && !/^[,;!…⋯]$/.test(before.text);
-  if (isAfterOperator && !IMPLICATION.test(before.text)) return undefined;
-  if (isAfterOperator || CONJUNCTION.test(before.text)) {
-    return isAfterOperator || before.node === after.node ? 'factor' : 'bracketed';
-  }
+  if (IMPLICATION.test(before.text)) return 'factor';
+  if (CONJUNCTION.test(before.text)) return before.node === after.node ? 'word' : 'factor';
   if (space >= 1) return 'statement';
+  const endsOperand = CLOSING.test(before.text) || ENDS_OPERAND.test(before.text);
+  if (coreOf(before.node).kind === 'mo' && !endsOperand) return undefined;
   if (IMPLICATION.test(after.text)) return 'clause';
   if (CONJUNCTION.test(after.text) && before.node !== after.node) return 'clause';
-  if (/[,;]$/.test(before.text)) return space > 0.2 ? 'clause' : 'word';
+  if (/[,;]$/.test(before.text)) return space >= WORD_SPACE ? 'clause' : 'word';
 
   const next = coreOf(after.node);
   if (next.kind === 'mo' && after.node.kind !== 'TeXAtom') {
     if (next.texClass === TEXCLASS.REL) return 'relation';
     if (next.texClass === TEXCLASS.BIN) return /[+−±∓]/.test(after.text) ? 'sum' : 'product';
   }
-  if (before.node === after.node) return 'word';
-  const startsFactor = next.texClass === TEXCLASS.OP || BULKY_KINDS.includes(next.kind);
-  const endsFactor = CLOSING.test(before.text) || BULKY_KINDS.includes(previous.kind);
-  if (previous.texClass === TEXCLASS.OP || (next.kind === 'mo' && /^[|/′]/.test(after.text))) {
-    return undefined;
-  }
-  return startsFactor || endsFactor ? 'factor' : undefined;
+  return breakOfLastResort(before, after);
 }
 
 /** A formula's marks in reading order, with the places where it may break. */

@@ -15,11 +15,14 @@ import { SVG } from '@mathjax/src/js/output/svg.js';
 import { EXTRA_CHARACTERS } from './font';
 
 const OPERATOR_NAMES = 'cosec sech cosech arsinh arcosh artanh cis Var Cov'.split(' ');
+export const OPERATOR_MACROS = Object.fromEntries(
+  OPERATOR_NAMES.map((name) => [name, `\\operatorname{${name}}`])
+);
 
 const tex = new TeX({
   packages: ['base', 'ams', 'boldsymbol', 'cancel', 'configmacros', 'textmacros'],
   macros: {
-    ...Object.fromEntries(OPERATOR_NAMES.map((name) => [name, `\\operatorname{${name}}`])),
+    ...OPERATOR_MACROS,
     wrong: ['#1', 1],
     pounds: '{£}',
     euro: '{€}',
