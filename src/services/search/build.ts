@@ -1,11 +1,11 @@
-import { parsePassage } from '@/services/text/runs';
 import type { IndexedTopic, SearchIndex } from '@/types/search';
-import { type MarkdownBlock, type Topic, topicListingSchema } from '@/types/topic';
+import { type Topic, topicListingSchema } from '@/types/topic';
 
 import { IN_SUMMARY, MAX_MENTIONS, NAME_SLOTS, TEXT_SLOTS } from './postings';
+import { readableText } from './readable';
 import { keyWords, toWords, withoutFiller } from './words';
 
-export type SearchableTopic = Pick<
+type SearchableTopic = Pick<
   Topic,
   'id' | 'title' | 'level' | 'aliases' | 'summary' | 'explanation'
 >;
@@ -18,26 +18,11 @@ function post(postings: Postings, word: string, posting: number): void {
   else postings.set(word, [posting]);
 }
 
-function textsOf(block: MarkdownBlock): string[] {
-  if (block.type === 'callout') return block.blocks.flatMap(textsOf);
-  if (block.type === 'figure') return [block.caption];
-  return block.type === 'markdown' ? [block.text] : [];
-}
-
-/** The words that the student reads: no LaTeX, and no link targets. */
-function readableWords(texts: string[]): string[] {
-  const runs = texts
-    .flatMap(parsePassage)
-    .flatMap((part) => (part.type === 'paragraph' ? part.runs : []));
-  return withoutFiller(
-    toWords(runs.map((run) => (run.type === 'maths' ? '' : run.text)).join(' '))
-  );
-}
-
 function indexText(topic: SearchableTopic, position: number, postings: Postings): void {
-  const summary = readableWords(topic.summary.flatMap(({ title, text }) => [title, text]));
+  const text = readableText(topic);
+  const summary = withoutFiller(toWords(text.summary));
   const mentions = new Map<string, number>();
-  for (const word of [...summary, ...readableWords(topic.explanation.flatMap(textsOf))]) {
+  for (const word of [...summary, ...withoutFiller(toWords(text.body))]) {
     mentions.set(word, Math.min((mentions.get(word) ?? 0) + 1, MAX_MENTIONS));
   }
   const inSummary = new Set(summary);

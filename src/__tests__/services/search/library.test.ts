@@ -1,0 +1,43 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { searchTopics } from '@/services/search';
+import { searchIndexSchema } from '@/types/search';
+
+const readCompiled = (name) => JSON.parse(readFileSync(`assets/content/${name}.json`, 'utf8'));
+const [, , indexText] = readCompiled('documents').find(([kind]) => kind === 'search');
+const index = searchIndexSchema.parse(JSON.parse(indexText));
+
+const queries = readFileSync(path.join(__dirname, 'queries.tsv'), 'utf8')
+  .trim()
+  .split(/\r?\n/)
+  .slice(1)
+  .map((row) => row.split('\t'))
+  .map(([query, ids]) => ({ query, acceptable: ids.split(',') }));
+
+test.each([
+  [1, 90],
+  [3, 97],
+])("a right topic is in the first %i for %i%% of students' queries", (places, percent) => {
+  const misses = queries.flatMap(({ query, acceptable }) => {
+    const found = searchTopics(index, query).slice(0, places);
+    return found.some((id) => acceptable.includes(id)) ? [] : `${query}: ${found.join(', ')}`;
+  });
+  const allowed = Math.floor((queries.length * (100 - percent)) / 100);
+  expect(misses.length > allowed ? misses : []).toEqual([]);
+});
+
+test('"pythagora" finds the Pythagorean theorem first', () => {
+  expect(searchTopics(index, 'pythagora')[0]).toBe('pythagorean-theorem');
+});
+
+test('every topic comes first for its own title', () => {
+  const { topics } = readCompiled('catalogue');
+  expect(topics.map(({ title }) => searchTopics(index, title)[0])).toEqual(
+    topics.map(({ id }) => id)
+  );
+});
+
+test('the index is under 500 KB', () => {
+  expect(indexText.length).toBeLessThan(500_000);
+});
