@@ -1,4 +1,5 @@
-import { version } from '../../../package.json';
+import Constants from 'expo-constants';
+
 import { appSettingsSchema, readSettings } from './settings';
 
 // The bundler inlines a setting only where its name is written out in full.
@@ -14,5 +15,5 @@ export const appConfig = {
   termsUrl: settings.EXPO_PUBLIC_TERMS_URL,
   privacyUrl: settings.EXPO_PUBLIC_PRIVACY_URL,
   productIds: settings.EXPO_PUBLIC_PRODUCT_IDS,
-  version,
+  version: Constants.expoConfig?.version ?? '',
 };
