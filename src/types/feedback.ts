@@ -48,3 +48,6 @@ export type MailOutcome =
 
 /** What to do with an unsent draft when a new report is started. */
 export type ReportChoice = 'keep' | 'attach' | 'replace';
+
+/** Where the form stands. 'confirmed' is the student's own word that the mail went. */
+export type HandoverStatus = 'editing' | 'opening' | 'unanswered' | 'confirmed' | MailOutcome;
