@@ -11,11 +11,15 @@ import { texCalligraphic } from '@mathjax/mathjax-tex-font/js/svg/tex-calligraph
 import { texMathit } from '@mathjax/mathjax-tex-font/js/svg/tex-mathit.js';
 import { texVariant } from '@mathjax/mathjax-tex-font/js/svg/tex-variant.js';
 
+function glyphData(character: SvgCharMap[number] | undefined) {
+  return Array.isArray(character) ? { outline: character[3]?.p, width: character[2] } : undefined;
+}
+
 const EURO_BARS = '10 382L470 382L484 422L24 422ZM10 262L430 262L444 302L24 302';
 
 /** The TeX font has no euro sign, so this is its C with two bars. */
 export const EXTRA_CHARACTERS: SvgCharMap = {
-  0x20ac: [0.705, 0.021, 0.722, { p: `${normal[0x43]?.[3]?.p}ZM${EURO_BARS}` }],
+  0x20ac: [0.705, 0.021, 0.722, { p: `${glyphData(normal[0x43])?.outline}ZM${EURO_BARS}` }],
 };
 
 /** The letter starts the name of each glyph in its table. */
@@ -37,7 +41,8 @@ const TABLES: Record<string, SvgCharMap> = {
 /** Every glyph by name, with its path as MathJax writes it: absolute, and with y growing up. */
 export const FONT_GLYPHS = new Map<string, { path: string; advance: number }>();
 for (const [letter, table] of Object.entries(TABLES)) {
-  for (const [code, [, , width, data]] of Object.entries(table)) {
-    if (data?.p) FONT_GLYPHS.set(letter + code, { path: `M${data.p}Z`, advance: width * 1000 });
+  for (const [code, character] of Object.entries(table)) {
+    const { outline, width = 0 } = glyphData(character) ?? {};
+    if (outline) FONT_GLYPHS.set(letter + code, { path: `M${outline}Z`, advance: width * 1000 });
   }
 }

@@ -37,7 +37,7 @@ export function frameOf(element: LiteElement, parent: Frame): Frame {
   const transform: string | undefined = element.attributes.transform;
   if (!transform) return parent;
   const frame = { ...parent };
-  for (const [, name, first, second] of transform.matchAll(/(\w+)\(([^,)]*),?([^)]*)\)/g)) {
+  for (const [, name, first, second] of transform.matchAll(/(\w+)\(([-\d.]+)[, ]*([^)]*)\)/g)) {
     if (name === 'translate') {
       frame.x += Number(first) * frame.scale;
       frame.y += Number(second) * frame.scale;
