@@ -53,11 +53,12 @@ function isFactor(term: Term | undefined): boolean {
 }
 
 /** Says "times" where two factors would run together: "1 over 2, times b" is not 1 over 2b. */
-function linkBetween(previous: Term | undefined, next: Term): string {
+function linkBetween(previous: Term | undefined, next: Term, following?: Term): string {
   const [before, after] = [textOf(coreOf(previous)), textOf(coreOf(next))];
   if (!previous || !isFactor(previous) || before in FUNCTIONS || before in NOUN_FUNCTIONS)
     return '';
-  if (after === 'd') return /fraction|root|scripted/.test(previous.kind) ? ',' : '';
+  const isDifferential = after === 'd' && following?.kind === 'letter';
+  if (isDifferential) return /fraction|root|scripted/.test(previous.kind) ? ',' : '';
   if (!isFactor(next) && !(after in LARGE_OPERATORS)) return '';
   if (previous.kind === 'fraction' && isDerivative(previous.top, previous.bottom)) {
     return previous.top.length === 1 ? 'of' : 'times';
@@ -66,7 +67,7 @@ function linkBetween(previous: Term | undefined, next: Term): string {
     /fraction|root|binomial/.test(previous.kind) ||
     (previous.kind === 'group' && previous.close === '|');
   if (endsOpen) return ', times';
-  return /fraction|binomial/.test(next.kind) || coreOf(next)?.kind === 'number' ? 'times' : '';
+  return /fraction|binomial|root/.test(next.kind) || coreOf(next)?.kind === 'number' ? 'times' : '';
 }
 
 function sayRow(row: Term[], context: Context): string {
@@ -76,7 +77,7 @@ function sayRow(row: Term[], context: Context): string {
     const idiom = next && sayIdiom(term, next, context);
     const units = idiom ? undefined : sayUnits(term, previous);
     words.push(
-      units ?? `${linkBetween(previous, term)} ${idiom ?? sayTerm(term, row, at, context)}`
+      units ?? `${linkBetween(previous, term, next)} ${idiom ?? sayTerm(term, row, at, context)}`
     );
     if (idiom) at++;
   }
