@@ -1,11 +1,12 @@
-import { type Font, openSync } from 'fontkit';
+import { create, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 
 import { problemAt } from '../source/findings';
 import { visibleText } from '../source/inline';
 import type { Problem, Prose } from '../source/model';
 
-const lexend = openSync(
-  require.resolve('@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf')
+const lexend = create(
+  readFileSync(require.resolve('@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf'))
 ) as Font;
 const printable = new Set(
   lexend.characterSet
