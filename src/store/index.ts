@@ -1,0 +1,39 @@
+import { create } from 'zustand';
+
+import { createAppearanceSlice, type AppearanceSlice } from './slices/appearanceSlice';
+import { createEntitlementSlice, type EntitlementSlice } from './slices/entitlementSlice';
+import { createFavouritesSlice, type FavouritesSlice } from './slices/favouritesSlice';
+import { createFeedbackSlice, type FeedbackSlice } from './slices/feedbackSlice';
+import { createQuizSlice, type QuizSlice } from './slices/quizSlice';
+import { createReadingSlice, type ReadingSlice } from './slices/readingSlice';
+import { createToastSlice, type ToastSlice } from './slices/toastSlice';
+
+type Slices = AppearanceSlice &
+  EntitlementSlice &
+  FavouritesSlice &
+  FeedbackSlice &
+  QuizSlice &
+  ReadingSlice &
+  ToastSlice;
+
+export const useStore = create<Slices>()((...store) => ({
+  ...createAppearanceSlice(...store),
+  ...createEntitlementSlice(...store),
+  ...createFavouritesSlice(...store),
+  ...createFeedbackSlice(...store),
+  ...createQuizSlice(...store),
+  ...createReadingSlice(...store),
+  ...createToastSlice(...store),
+}));
+
+/** Reads all that the first screen needs from the device. */
+export async function loadSavedState(): Promise<void> {
+  const state = useStore.getState();
+  await Promise.all([
+    state.loadFavourites(),
+    state.loadAppearance(),
+    state.loadEntitlement(),
+    state.loadDraft(),
+    state.loadVisits(),
+  ]);
+}
