@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useColumnWidth } from '@/components/shared';
+import { SPACE, useCurrentTheme } from '@/theme';
+
+import { boxOf, FormulaInk } from './FormulaInk';
+import { drawFormula, MATHS_SCALE, useFormulaSource, type Drawing } from './FormulaScope';
+import { Sideways } from './Sideways';
+
+/** A formula that just misses the column shrinks this far before it is made to scroll. */
+const TIGHTEST_FIT = 0.82;
+
+/** A formula's lines, one under another, with those after the first indented. */
+export function FormulaBlock({ drawing, room }: { drawing: Drawing; room: number }) {
+  const { colors } = useCurrentTheme();
+  const { lines, speech } = drawing;
+  const fittingScale = (room - 1) / Math.max(...lines.map((line) => line.width));
+  const scrolls = fittingScale < drawing.scale * TIGHTEST_FIT;
+  const scale = scrolls ? drawing.scale : Math.min(drawing.scale, fittingScale);
+  const em = scale * 1000;
+  const block = (
+    <View
+      testID="formula"
+      role="img"
+      accessible
+      aria-label={speech}
+      style={{ alignSelf: 'center', gap: 0.45 * em, paddingVertical: SPACE.xs }}
+    >
+      {lines.map((line, index) => {
+        const spare = Math.max(0, room - boxOf(line, scale).width);
+        const style = { marginLeft: index === 0 ? 0 : Math.min(em, spare) };
+        return (
+          <FormulaInk key={index} line={line} scale={scale} color={colors.text} style={style} />
+        );
+      })}
+    </View>
+  );
+  return scrolls ? <Sideways>{block}</Sideways> : block;
+}
+
+export const DisplayFormula = memo(function DisplayFormula({ latex }: { latex: string }) {
+  const em = useCurrentTheme().text.body.fontSize * MATHS_SCALE;
+  const room = useColumnWidth();
+  const drawing = drawFormula(useFormulaSource(), { latex, display: true, em, maxWidth: room - 1 });
+  return <FormulaBlock drawing={drawing} room={room} />;
+});

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+
+import { useColumnWidth } from '@/components/shared';
+import type { Run } from '@/services/text/runs';
+import { splitIntoWords, type Word } from '@/services/text/words';
+import { FONT } from '@/theme';
+
+import { FormulaBlock } from './DisplayFormula';
+import { boxOf, FormulaInk } from './FormulaInk';
+import { drawFormula, MATHS_SCALE, useFormulaSource } from './FormulaScope';
+import { speakRuns } from './speech';
+import { TopicLink } from './TopicLink';
+
+/** Widths in ems of Lexend: a space, and an upper estimate for a letter. */
+const SPACE_WIDTH = 0.3;
+export const LETTER_WIDTH = 0.62;
+
+interface Props {
+  runs: Run[];
+  textStyle: TextStyle & { fontSize: number; color: string };
+  centred?: boolean;
+}
+
+/**
+ * A paragraph with maths in it, as a wrapping row of words on a shared baseline. A view nested in
+ * `Text` sits wrongly on phones; this one layout is the same there as in a browser.
+ */
+export function MathsParagraph({ runs, textStyle, centred }: Props) {
+  const source = useFormulaSource();
+  const room = useColumnWidth();
+  const { fontSize, color } = textStyle;
+  const boldStyle = { ...textStyle, fontFamily: FONT.semibold };
+
+  const renderFormula = (latex: string, maxWidth: number, key: number): ReactNode[] => {
+    const drawing = drawFormula(source, { latex, em: fontSize * MATHS_SCALE, maxWidth });
+    const { lines, scale, speech } = drawing;
+    if (lines.some((line) => line.width * scale > room - 1)) {
+      return [<FormulaBlock key={key} drawing={drawing} room={room} />];
+    }
+    return lines.map((line, index) => {
+      const { width, ascent, depth } = boxOf(line, scale);
+      const name = index === 0 ? { role: 'img' as const, 'aria-label': speech } : undefined;
+      // The box ends at the baseline, which is where a row aligns a view; the ink hangs below it.
+      const box = {
+        width,
+        height: ascent,
+        marginTop: 2,
+        marginBottom: depth + 2,
+        marginHorizontal: 0.5,
+      };
+      return (
+        <View key={`${key}.${index}`} testID="formula" {...name} style={box}>
+          <FormulaInk line={line} scale={scale} color={color} style={styles.hanging} />
+        </View>
+      );
+    });
+  };
+
+  const renderWord = ({ runs: parts, spaceAfter }: Word, key: number) => {
+    const letters = parts.reduce(
+      (sum, run) => sum + (run.type === 'maths' ? 0 : run.text.length),
+      0
+    );
+    const maxWidth = room - 2 - (letters * LETTER_WIDTH + SPACE_WIDTH) * fontSize;
+    const endsInText = parts.at(-1)?.type === 'text';
+    const children = parts.flatMap((run, index) => {
+      const partKey = parts.length === 1 ? key : index;
+      if (run.type === 'maths') return renderFormula(run.latex, maxWidth, partKey);
+      if (run.type === 'link') return <TopicLink key={partKey} {...run} style={textStyle} />;
+      return (
+        <Text
+          key={partKey}
+          aria-hidden
+          allowFontScaling={false}
+          style={run.bold ? boldStyle : textStyle}
+        >
+          {spaceAfter && index === parts.length - 1 ? `${run.text}\u00A0` : run.text}
+        </Text>
+      );
+    });
+    if (parts.length === 1 && endsInText) return children[0];
+    const gap = { marginRight: spaceAfter && !endsInText ? SPACE_WIDTH * fontSize : 0 };
+    return (
+      <View key={key} style={[styles.row, styles.word, gap]}>
+        {children}
+      </View>
+    );
+  };
+
+  return (
+    <View
+      role="group"
+      accessible
+      aria-label={speakRuns(runs, source.formulas)}
+      style={[styles.row, centred && styles.centred]}
+    >
+      {splitIntoWords(runs).map(renderWord)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  word: { flexShrink: 1 },
+  centred: { justifyContent: 'center' },
+  hanging: { position: 'absolute', top: 0, left: 0 },
+});

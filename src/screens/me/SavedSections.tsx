@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sigma from 'lucide-react-native/icons/sigma';
+import Star from 'lucide-react-native/icons/star';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { READINESS_WORDS } from '@/components/quiz';
+import { Awaited, Button, Card, ListCard, SectionHeading, ThemedText } from '@/components/shared';
+import { TopicRow } from '@/components/topic';
+import { useLoadedOnFocus } from '@/hooks/useLoadedOnFocus';
+import { findListing, findListings } from '@/services/content';
+import { listAttempts } from '@/services/database/attempts';
+import { listNotePreviews } from '@/services/database/notes';
+import { formatDay } from '@/services/text/formatDay';
+import { useStore } from '@/store';
+import { SPACE } from '@/theme';
+
+/** Short lists keep Pro and Contact us within reach, however much has been saved. */
+const FIRST_ROWS = 5;
+const MORE_ROWS = 25;
+
+function useRowLimit() {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  return { limit, showMore: () => setLimit(limit + MORE_ROWS) };
+}
+
+interface RowsProps<Item> extends ReturnType<typeof useRowLimit> {
+  items: Item[];
+  noun: string;
+  whenEmpty: string;
+  children: (item: Item) => ReactNode;
+}
+
+function Rows<Item>({ items, noun, whenEmpty, limit, showMore, children }: RowsProps<Item>) {
+  if (items.length === 0) {
+    return (
+      <Card>
+        <ThemedText variant="small" tone="secondary">
+          No {noun} yet. {whenEmpty}
+        </ThemedText>
+      </Card>
+    );
+  }
+  return (
+    <View style={{ gap: SPACE.sm }}>
+      {items.slice(0, limit).map(children)}
+      {items.length > limit && <Button kind="quiet" label={`More ${noun}`} onPress={showMore} />}
+    </View>
+  );
+}
+
+export function FavouritesSection() {
+  const navigation = useNavigation();
+  const topics = findListings(useStore((state) => state.favouriteIds));
+  return (
+    <>
+      <SectionHeading icon={Star} title="Favourites" />
+      <Rows
+        items={topics}
+        noun="favourites"
+        whenEmpty="Tap the star on any topic to keep it here."
+        {...useRowLimit()}
+      >
+        {(topic) => <TopicRow key={topic.id} topic={topic} showCategory />}
+      </Rows>
+      {topics.length > 0 && (
+        <Button
+          kind="secondary"
+          icon={Sigma}
+          label="My formula sheet"
+          onPress={() => navigation.navigate('Sheet', { of: 'favourites' })}
+        />
+      )}
+    </>
+  );
+}
+
+export function NotesSection() {
+  const navigation = useNavigation();
+  const rowLimit = useRowLimit();
+  return (
+    <>
+      <SectionHeading icon={NotebookPen} title="Notes" />
+      <Awaited loading={useLoadedOnFocus(listNotePreviews)}>
+        {(notes) => (
+          <Rows
+            items={notes}
+            noun="notes"
+            whenEmpty="Tap the notebook on any topic to write one."
+            {...rowLimit}
+          >
+            {({ topicId, topicTitle, firstLine }) => (
+              <ListCard
+                key={topicId}
+                title={findListing(topicId)?.title ?? topicTitle}
+                detail={firstLine}
+                onPress={() => navigation.navigate('Notes', { id: topicId })}
+              />
+            )}
+          </Rows>
+        )}
+      </Awaited>
+    </>
+  );
+}
+
+export function HistorySection() {
+  const rowLimit = useRowLimit();
+  // One more than is shown tells the list whether to offer more.
+  const load = useCallback(() => listAttempts(rowLimit.limit + 1), [rowLimit.limit]);
+  return (
+    <>
+      <SectionHeading icon={ListChecks} title="Quiz history" />
+      <Awaited loading={useLoadedOnFocus(load)}>
+        {(attempts) => (
+          <Rows
+            items={attempts}
+            noun="quiz results"
+            whenEmpty="Finish a topic's quiz to see it here."
+            {...rowLimit}
+          >
+            {({ id, topicId, topicTitle, percent, level, correct, total, finishedAt }) => (
+              <Card key={id} accessible style={{ gap: 0 }}>
+                <ThemedText variant="strong">
+                  {findListing(topicId)?.title ?? topicTitle}
+                </ThemedText>
+                <ThemedText variant="small" tone="secondary">
+                  {percent}% · {READINESS_WORDS[level].name} · {correct} of {total} ·{' '}
+                  {formatDay(finishedAt)}
+                </ThemedText>
+              </Card>
+            )}
+          </Rows>
+        )}
+      </Awaited>
+    </>
+  );
+}
