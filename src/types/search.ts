@@ -4,7 +4,8 @@ const indexedTopicSchema = z.object({
   id: z.string(),
   /** 0 for basic, 1 for intermediate and 2 for advanced. */
   difficulty: z.number().int(),
-  titleWords: z.array(z.string()),
+  /** The title's key words, with a space between each. */
+  title: z.string(),
   aliasCount: z.number().int(),
   /** The length in words of each name: the title, then the aliases, then the cards' titles. */
   nameLengths: z.array(z.number().int()),

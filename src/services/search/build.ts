@@ -41,7 +41,7 @@ function indexNames(topic: SearchableTopic, position: number, postings: Postings
   return {
     id: topic.id,
     difficulty: topicListingSchema.shape.level.options.indexOf(topic.level),
-    titleWords: keyWords(topic.title),
+    title: keyWords(topic.title).join(' '),
     aliasCount: topic.aliases.length,
     nameLengths: names.map((words) => words.length),
   };

@@ -20,16 +20,17 @@ export interface Tally {
 
 type Matches = Map<number, WordMatch>;
 
-/** The topics whose title starts with the query. */
-function findTitlePrefixes(index: SearchIndex, matchesByWord: Matches[]): Set<number> {
+/** Whether a topic's title starts with the query. */
+type PrefixTest = (topic: IndexedTopic) => boolean;
+
+function prefixTest(index: SearchIndex, matchesByWord: Matches[]): PrefixTest {
   const spellings = matchesByWord.map(
     (matches) => new Set([...matches.keys()].map((position) => index.words[position]))
   );
-  const topics = new Set<number>();
-  index.topics.forEach(({ titleWords }, topic) => {
-    if (spellings.every((known, at) => known.has(titleWords[at]))) topics.add(topic);
-  });
-  return topics;
+  return ({ title }) => {
+    const titleWords = title.split(' ');
+    return spellings.every((known, at) => known.has(titleWords[at]));
+  };
 }
 
 /** Adds one word's best field in each topic to the tally. */
@@ -37,7 +38,7 @@ function tallyWord(
   index: SearchIndex,
   word: string,
   matches: Matches,
-  titlePrefixes: Set<number>,
+  startsTitle: PrefixTest,
   tally: Tally
 ): void {
   const best = new Float64Array(index.topics.length);
@@ -53,8 +54,9 @@ function tallyWord(
       const name = posting % NAME_SLOTS;
       const topic = (posting - name) / NAME_SLOTS;
       likenessInName.set(posting, Math.max(likeness, likenessInName.get(posting) ?? 0));
-      if (name === 0 && titlePrefixes.has(topic)) offer(topic, share * FIELD_SCORES.titlePrefix);
-      else if (name <= (index.topics[topic] as IndexedTopic).aliasCount) {
+      const entry = index.topics[topic] as IndexedTopic;
+      if (name === 0 && startsTitle(entry)) offer(topic, share * FIELD_SCORES.titlePrefix);
+      else if (name <= entry.aliasCount) {
         offer(topic, share * FIELD_SCORES.titleOrAlias);
       }
     }
@@ -66,8 +68,8 @@ function tallyWord(
     }
   }
 
-  index.topics.forEach(({ titleWords }, topic) => {
-    if (word.length >= MIN_INFIX_LETTERS && titleWords.join(' ').includes(word)) {
+  index.topics.forEach(({ title }, topic) => {
+    if (word.length >= MIN_INFIX_LETTERS && title.includes(word)) {
       offer(topic, FIELD_SCORES.titleOrAlias);
     }
     const score = best[topic] as number;
@@ -88,9 +90,9 @@ export function tallyQuery(index: SearchIndex, words: string[]): Tally {
     nameOverlaps: new Map(),
   };
   const matchesByWord = words.map((word) => matchWord(index.words, word));
-  const titlePrefixes = findTitlePrefixes(index, matchesByWord);
+  const startsTitle = prefixTest(index, matchesByWord);
   matchesByWord.forEach((matches, at) =>
-    tallyWord(index, words[at] as string, matches, titlePrefixes, tally)
+    tallyWord(index, words[at] as string, matches, startsTitle, tally)
   );
   return tally;
 }
