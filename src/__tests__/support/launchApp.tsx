@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking } from 'react-native';
 
@@ -11,7 +11,7 @@ let launched = false;
 export async function eraseDevice() {
   launched = false;
   sqliteDevice.erase();
-  cleanup();
+  await cleanupAsync();
   await AsyncStorage.clear();
 }
 
@@ -27,7 +27,7 @@ afterEach(async () => {
 export async function launchApp({ url }: { url?: string } = {}) {
   launched = true;
   sqliteDevice.kill();
-  cleanup();
+  await cleanupAsync();
   globalThis.forgetAppModules();
 
   const link = url?.replace(/^\//, `${Constants.expoConfig.scheme}://`) ?? null;
