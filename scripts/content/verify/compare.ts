@@ -97,9 +97,7 @@ export function judge(link: Link, scope: Scope, given: Tolerance): Verdict {
   const test = (a: Value, b: Value) => relates(a, link.relation, b, tolerance);
 
   const isInfinite = (value: Value) => value === Infinity || value === -Infinity;
-  const saysInfinity = sides.some(
-    (side) => nodesOf(side).length <= 2 && isInfinite(evaluate(side, scope))
-  );
+  const saysInfinity = sides.some((side) => (side.args[0] ?? side).text === 'Infinity');
   const isUsable = (value: Value) => isDefined(value) || (saysInfinity && isInfinite(value));
   if (!isUsable(left) || !isUsable(right)) return { holds: null, left, right };
   if (lefts.length === rights.length)

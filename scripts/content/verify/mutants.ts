@@ -5,6 +5,12 @@ const LONGEST_PRINTED_NUMERAL = 16;
 
 const nextDigit = (digit: string) => `${(Number(digit) + 1) % 10}`;
 
+/** The `n` of `\sum_{r=1}^n` is a limit, not an exponent. */
+function isExponent(tokens: string[], index: number): boolean {
+  const before = tokens.slice(0, index).join(' ');
+  return before.endsWith('^') && !/\\(?:sum|prod|int) _ (?:\S+|\{[^{}]*\}) \^$/.test(before);
+}
+
 function replacement(tokens: string[], index: number): string[] | null {
   const token = tokens[index]!;
   const isArbitrary = /^(?:c|C|\\cdots)$/.test(tokens[index + 1] ?? '');
@@ -14,7 +20,7 @@ function replacement(tokens: string[], index: number): string[] | null {
   }
   if (token === '+') return ['-'];
   if (token === '-') return ['+'];
-  if (isLetter(token) && tokens[index - 1] === '^') return ['{', token, '+', '1', '}'];
+  if (isLetter(token) && isExponent(tokens, index)) return ['{', token, '+', '1', '}'];
   if (!isNumeral(token)) return null;
   const place = token.length > LONGEST_PRINTED_NUMERAL ? /(?<=\.)\d/ : /\d(?=…?$)/;
   return [token.replace(place, nextDigit)];

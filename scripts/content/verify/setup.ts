@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { evaluate } from './evaluate';
-import type { Vocabulary } from './latex/cursor';
+import { emptyVocabulary } from './latex/cursor';
 import { parse } from './latex/parse';
 import { isBold, isLetter, isSymbol, nameOf, tokenise, Unreadable } from './latex/tokens';
 import type { Tree } from './latex/tree';
@@ -28,11 +28,10 @@ export const splitClauses = (argument: string) =>
 
 /** What the clauses of one directive say, and the sample points that follow from them. */
 export class Setup {
-  readonly vocabulary: Vocabulary = { names: new Set(), functions: new Set(), phrases: [] };
+  readonly vocabulary = emptyVocabulary();
   /** The relative tolerance of ≈. */
   within = 0.01;
   private angleUnit = 1;
-  private readonly bold: Set<string>;
   private readonly bindings = new Map<string, (point: number) => Binding>();
   private readonly filters: Script[] = [];
 
@@ -42,7 +41,7 @@ export class Setup {
     printed: string[],
     private readonly tools?: (scope: Scope) => Record<string, unknown>
   ) {
-    this.bold = new Set(printed.filter(isBold).map((token) => nameOf([token])));
+    this.vocabulary.bold = new Set(printed.filter(isBold).map((token) => nameOf([token])));
     if (printed.includes('\\degree')) this.angleUnit = DEGREE;
     clauses.forEach((clause) => this.read(clause));
   }
@@ -122,7 +121,7 @@ export class Setup {
     if (!isLetter(letter) && !isLetter(`\\${letter}`)) return undefined;
     if (name === 'n') return drawBetween(name, point, ...COUNT_RANGE, true);
     const entry = (key: number) => drawBetween(`${name}${key}`, point, ...USUAL_RANGE, false);
-    if (!this.bold.has(letter)) return entry(0);
+    if (!this.vocabulary.bold.has(letter)) return entry(0);
     if (name === 'I')
       return [
         [1, 0],

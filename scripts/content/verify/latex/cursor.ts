@@ -4,9 +4,18 @@ import { depthChange, spell, Unreadable } from './tokens';
 export interface Vocabulary {
   names: Set<string>;
   functions: Set<string>;
+  /** Letters printed in bold, whose components are written `a_1`. */
+  bold: Set<string>;
   /** Longest first. */
   phrases: string[][];
 }
+
+export const emptyVocabulary = (): Vocabulary => ({
+  names: new Set(),
+  functions: new Set(),
+  bold: new Set(),
+  phrases: [],
+});
 
 /** A reading position in a list of tokens. */
 export class Cursor {

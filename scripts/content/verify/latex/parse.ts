@@ -1,10 +1,9 @@
 import { FUNCTIONS } from '../maths/functions';
-import { Cursor, type Vocabulary } from './cursor';
+import { Cursor, emptyVocabulary } from './cursor';
 import { type Grammar, readStructure, startsStructure } from './structures';
 import { isBold, isNumeral, isSymbol, isText, nameOf, Unreadable } from './tokens';
 import { numeral, type Tree, tree } from './tree';
 
-const NOTHING_BOUND: Vocabulary = { names: new Set(), functions: new Set(), phrases: [] };
 const SIGNS: Record<string, string> = { '+': 'plus', '-': 'minus', '\\pm': 'pm', '\\mp': 'mp' };
 const PRODUCTS: Record<string, string> = {
   '\\times': 'cross',
@@ -18,7 +17,7 @@ const SUFFIXES: Record<string, string> = {
   '\\%': 'percent',
 };
 
-export function parse(tokens: string[], vocabulary = NOTHING_BOUND): Tree {
+export function parse(tokens: string[], vocabulary = emptyVocabulary()): Tree {
   const cursor = new Cursor(tokens, vocabulary);
   const result = separated(cursor, ',', 'list', () => separated(cursor, ':', 'ratio', sum));
   return cursor.peek() ? cursor.refuse() : result;
@@ -119,8 +118,9 @@ function primary(cursor: Cursor): Tree {
   if (!cursor.accept('_')) return symbolOrCall(cursor, name);
   const index = cursor.argument();
   const fullName = `${name}_${nameOf(index)}`;
-  const { names } = cursor.vocabulary;
-  return names.has(name) && !names.has(fullName) && !isText(index[0])
+  const { names, bold } = cursor.vocabulary;
+  const isIndexed = names.has(name) || (bold.has(name) && !isBold(token));
+  return isIndexed && !names.has(fullName) && !isText(index[0])
     ? tree('index', [tree('symbol', [], name), parse(index, cursor.vocabulary)], fullName)
     : symbolOrCall(cursor, fullName);
 }

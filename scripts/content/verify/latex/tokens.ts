@@ -22,6 +22,8 @@ const REWRITES: [RegExp, string][] = [
   [/\\(?:operatorname|mathrm|textrm)\s*\{/g, '\\text{'],
   [/\\(?:boldsymbol|vec|underline)(?![a-z])/g, '\\mathbf'],
   [/\\overline\s*\{(\w)\}/g, '\\bar{$1}'],
+  [/\\mathbf\{([A-Z])([A-Z])([A-Z])\}/g, '\\mathbf{$1}\\mathbf{$2$3}'],
+  [/\\mathbf\{([A-Z])([A-Za-z])\}/g, '\\mathbf{$1}\\mathbf{$2}'],
   [ACCENTED, '\\$1{$2$3}'],
   [/\\[lr]?[vV]ert|\\\|/g, '|'],
   [/\\(le|ge|ne)q(?:slant)?(?![a-z])/g, '\\$1 '],

@@ -58,7 +58,8 @@ export function promptTools(formulas: Statement[][], setup: Setup, scope: Scope)
     (side: Tree, letter = mainLetter(side)) =>
     (x: number) =>
       evaluate(side, scope.with(letter, x));
-  const where = (test: (x: number) => unknown) =>
+  // A script's own test has no tolerance, so it is not tried at an end such as 1/3.
+  const where = (test: (x: number) => unknown, isTolerant = false) =>
     new Criterion((choice) => {
       if (choice.statements.length === 0) return false;
       const truth = truthOf(choice.statements, setup);
@@ -66,7 +67,11 @@ export function promptTools(formulas: Statement[][], setup: Setup, scope: Scope)
       const letter = mainLetter(...sides);
       const ends = sides
         .flatMap((side) => (lettersOf(side).length > 0 ? [] : real(evaluate(side, scope))))
-        .flatMap((end) => [end - 1e-4, end + 1e-4, ...(Number.isInteger(end * 8) ? [end] : [])]);
+        .flatMap((end) => [
+          end - 1e-4,
+          end + 1e-4,
+          ...(isTolerant || Number.isInteger(end * 8) ? [end] : []),
+        ]);
       return [...ends, ...PROBES].every((x) => Boolean(test(x)) === truth(scope.with(letter, x)));
     });
 
@@ -113,7 +118,7 @@ export function promptTools(formulas: Statement[][], setup: Setup, scope: Scope)
     holds: (number: number) => {
       const letter = unknownIn(first(number))[0] ?? 'x';
       const truth = truthOf(statements(number), setup);
-      return where((x) => truth(scope.with(letter, x)));
+      return where((x) => truth(scope.with(letter, x)), true);
     },
     where,
     satisfies: (number: number) => {
