@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { createAppearanceSlice, type AppearanceSlice } from './slices/appearanceSlice';
+import { createCalculatorSlice, type CalculatorSlice } from './slices/calculatorSlice';
 import { createEntitlementSlice, type EntitlementSlice } from './slices/entitlementSlice';
 import { createFavouritesSlice, type FavouritesSlice } from './slices/favouritesSlice';
 import { createFeedbackSlice, type FeedbackSlice } from './slices/feedbackSlice';
@@ -9,6 +10,7 @@ import { createReadingSlice, type ReadingSlice } from './slices/readingSlice';
 import { createToastSlice, type ToastSlice } from './slices/toastSlice';
 
 type Slices = AppearanceSlice &
+  CalculatorSlice &
   EntitlementSlice &
   FavouritesSlice &
   FeedbackSlice &
@@ -18,6 +20,7 @@ type Slices = AppearanceSlice &
 
 export const useStore = create<Slices>()((...store) => ({
   ...createAppearanceSlice(...store),
+  ...createCalculatorSlice(...store),
   ...createEntitlementSlice(...store),
   ...createFavouritesSlice(...store),
   ...createFeedbackSlice(...store),
@@ -33,7 +36,7 @@ export async function loadSavedState(): Promise<void> {
     state.loadFavourites(),
     state.loadAppearance(),
     state.loadEntitlement(),
-    state.loadDraft(),
+    state.loadFeedbackDraft(),
     state.loadVisits(),
   ]);
 }

@@ -15,6 +15,9 @@ export function mapGrid<From, To>(
   return grid.map((cells, row) => cells.map((cell, column) => change(cell, row, column)));
 }
 
+export const blankGrid = (rows: number, columns: number): Grid<string> =>
+  Array.from({ length: rows }, () => Array.from({ length: columns }, () => ''));
+
 /** Reads every cell. `matrix` is null if any of `errors` is not. */
 export function readGrid(typed: Grid<string>): {
   matrix: ExactMatrix | null;

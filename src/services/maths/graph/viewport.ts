@@ -86,7 +86,7 @@ export const multipleOf = (count: number, step: number) => Number((count * step)
 export const coordinateText = (value: number) => withMinusSigns(String(value));
 
 /** Round values for the grid lines along each axis. */
-export function gridValues(frame: Frame): { xs: number[]; ys: number[] } {
+export function gridValues(frame: Frame): { xs: number[]; ys: number[]; step: number } {
   const along = (centre: number, points: number, step: number) => {
     const half = (points / 2) * unitsPerPoint(frame);
     const first = Math.ceil((centre - half) / step);
@@ -94,5 +94,5 @@ export function gridValues(frame: Frame): { xs: number[]; ys: number[] } {
     return Array.from({ length }, (_, i) => multipleOf(first + i, step));
   };
   const step = roundStep(GRID_SPACING * unitsPerPoint(frame));
-  return { xs: along(frame.x, frame.width, step), ys: along(frame.y, frame.height, step) };
+  return { xs: along(frame.x, frame.width, step), ys: along(frame.y, frame.height, step), step };
 }

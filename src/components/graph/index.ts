@@ -1,0 +1,3 @@
+export { FunctionField } from './FunctionField';
+export { GraphCanvas } from './GraphCanvas';
+export { GraphControls } from './GraphControls';

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Notice, ThemedText, useAnnouncement } from '@/components/shared';
+import { SPACE } from '@/theme';
+
+interface AnswerProps {
+  title: string;
+  /** What a screen reader says when the answer appears. */
+  spoken: string;
+  children: ReactNode;
+}
+
+export function AnswerCard({ title, spoken, children }: AnswerProps) {
+  useAnnouncement(`${title}: ${spoken}`);
+  return (
+    <Card role="status" aria-live="polite">
+      <ThemedText variant="label" tone="muted">
+        {title}
+      </ThemedText>
+      <View testID="result" style={styles.lines}>
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+/** One line of an answer, with an optional smaller line that explains it. */
+export function AnswerLine({ text, note }: { text: string; note?: string | null }) {
+  return (
+    <View>
+      <ThemedText selectable variant={text.length > 16 ? 'heading' : 'title'} tone="accent">
+        {text}
+      </ThemedText>
+      {!!note && (
+        <ThemedText selectable variant="small" tone="secondary">
+          {note}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+/** Stands in the answer's place, and says why there is none. */
+export function NoAnswer({ message }: { message: string }) {
+  return (
+    <View testID="result">
+      <Notice kind="error" message={message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: SPACE.sm } });

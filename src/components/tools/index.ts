@@ -1,0 +1,7 @@
+export { AnswerCard, AnswerLine, NoAnswer } from './Answer';
+export { CalculatorPad } from './CalculatorPad';
+export { CellGrid, describeCellErrors } from './CellGrid';
+export { MathsField } from './MathsField';
+export { MatrixAnswer } from './MatrixAnswer';
+export { ToolPage } from './ToolPage';
+export { Unknowns, Verdict } from './Unknowns';
