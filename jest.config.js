@@ -3,7 +3,8 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 const SUPPORT = '<rootDir>/src/__tests__/support';
 const SOURCE_FILES = '\\.m?[jt]sx?$';
-const PURE_SERVICE_TESTS = 'src/__tests__/services/(config|formula|maths|quiz|search|text)/.*\\.test\\.ts$';
+const PURE_SERVICE_TESTS =
+  'src/__tests__/services/(config|formula|maths|quiz|search|text)/.*\\.test\\.ts$';
 const COMMON_JS = [
   '@babel/plugin-transform-export-namespace-from',
   '@babel/plugin-transform-dynamic-import',
