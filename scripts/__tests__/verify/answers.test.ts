@@ -8,6 +8,9 @@ test.each(rows`
   Find it. ¦ dist([0, 0], [5, 12]) ¦ $13$ cm ¦ 17 cm
   Find it. ¦ 3 * 4 ¦ $12$ cm$^2$ ¦ $14\text{ cm}^2$
   Find it. ¦ 1000 * 1.05**3 ¦ £1,157.63 ¦ £1150
+  Find it. ¦ 1000 * 1.05**30 ¦ £4321.94 ¦ £4321.95
+  Find it. ¦ 2-5 ¦ −3 °C ¦ 3 °C
+  Solve $x^2 + 1 > 0$. ¦ holds(1) ¦ All real $x$ ¦ $x > -1$
   Find it. ¦ 7 / 20 * 100 ¦ $35\%$ ¦ 0.35%
   Find it. ¦ deg(atan(3 / 4)) ¦ $36.9^\circ$ ¦ $53.1^\circ$
   To the nearest metre. ¦ sqrt(150) ¦ $12$ m ¦ $13$ m

@@ -29,6 +29,9 @@ test.each(rows`
   2^{20} \approx 1.05 \times 10^6 ¦ 2^{20} \approx 1.04 \times 10^6
   10^{-20} \times 3 = 3 \times 10^{-20} ¦ 10^{-20} \times 3 = 3 \times 10^{-21}
   19 \times 41 \approx 20 \times 40 ¦ 19 \times 41 \approx 200 \times 40
+  2.5 \times 60 = 150\text{ min} ¦ 2.5 \times 60 = 140\text{ min}
+  \sqrt{50} = 7.07\text{ cm (3 s.f.)} ¦ \sqrt{50} = 7.08\text{ cm (3 s.f.)}
+  \sum_{r=1}^{10} 3 \times 2^r = 6138 ¦ \frac{\cancel{2} \times 3}{\cancel{2}} = 6
   12 : 18 = 2 : 3 ¦ 12 : 18 = 3 : 2
   \log_2 8 = 3 ¦ \log 8 = 3
   (-8)^{1/3} = \sqrt[3]{-8} = -2 ¦ -3^2 = 9

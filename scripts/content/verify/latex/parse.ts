@@ -60,7 +60,9 @@ function term(cursor: Cursor): Tree {
   return result;
 }
 
-const isFunction = (token: string) => token.length > 1 && Object.hasOwn(FUNCTIONS, nameOf([token]));
+/** As text, `min` and `sec` are units. */
+const isFunction = (token: string) =>
+  Object.hasOwn(FUNCTIONS, nameOf([token])) && !/^\\text\{(?:min|sec)\}$/.test(token);
 
 function startsFactor(cursor: Cursor): boolean {
   const token = cursor.peek();

@@ -56,7 +56,9 @@ const series =
   (op: string): Reader =>
   (cursor, read, grammar) => {
     const { lower = [], upper } = cursor.scripts();
-    const body = grammar.juxtaposed(cursor, (token) => token === '\\sum');
+    const body = upper
+      ? grammar.term(cursor)
+      : grammar.juxtaposed(cursor, (token) => token === '\\sum');
     const [index = [], start] = split(lower, '=');
     if (start && upper) return tree(op, [body, read(start), read(upper)], nameOf(index));
     return op === 'sum' && !start && !upper ? tree('total', [body]) : cursor.refuse();

@@ -8,6 +8,7 @@ const ROUNDING =
 
 /** Applied in order, so that each idea has one spelling. */
 const REWRITES: [RegExp, string][] = [
+  [/(\\text\{[^{}(]*[a-z]) (\((?:to )?\d+ [sd]\.[^{}]*\})/g, '$1}\\text{$2'],
   [ROUNDING, ' \\rounded{$1$2}'],
   [/(\d)(?:\\,|\{,\}|\\ )(?=\d{3}(?!\d))/g, '$1'],
   [/(\.\d{3,})\\,(?=\d)/g, '$1'],
@@ -24,6 +25,11 @@ const REWRITES: [RegExp, string][] = [
   [/\\overline\s*\{(\w)\}/g, '\\bar{$1}'],
   [/\\mathbf\{([A-Z])([A-Z])([A-Z])\}/g, '\\mathbf{$1}\\mathbf{$2$3}'],
   [/\\mathbf\{([A-Z])([A-Za-z])\}/g, '\\mathbf{$1}\\mathbf{$2}'],
+  [/\\hat\{\\mathbf\{(\w)\}\}/g, '\\hat{$1}'],
+  [/\\dot\{([a-z]|\\theta)\}/g, '\\frac{d$1}{dt}'],
+  [/\\ddot\{([a-z]|\\theta)\}/g, '\\frac{d^{2}$1}{dt^{2}}'],
+  [/(?<![a-z])d([a-z])\s*\/\s*d([a-z]|\\theta)/g, '\\frac{d$1}{d$2}'],
+  [/\\cancel(?![a-z])/g, ''],
   [ACCENTED, '\\$1{$2$3}'],
   [/\\[lr]?[vV]ert|\\\|/g, '|'],
   [/\\(le|ge|ne)q(?:slant)?(?![a-z])/g, '\\$1 '],

@@ -15,13 +15,14 @@ type Question = Pick<QuizQuestion, 'prompt' | 'choices' | 'correctIndex'>;
 const POINTS = 8;
 const MOST_DRAWS = 200;
 const ASKS_FOR_ROUNDING = /nearest|significant|s\.f\.|estimat|approximate|about|roughly|round/i;
-const CONSTANT =
-  /^(?:anyOrder)?[\s()[\],]*(?:(?:-?[\d.]+(?:e-?\d+)?|'[^']*'|"[^"]*")[\s()[\],]*)*$/;
+const LITERAL = /'[^']*'|"[^"]*"|anyOrder|(?<=^|[[(,]\s*)-|[\d.]+(?:e-?\d+)?/g;
+
+const isConstant = (source: string) => /^[\s,()[\]]*$/.test(source.replace(LITERAL, ''));
 
 function sampleAnswer(argument: string, question: Question): { samples: Sample[]; setup: Setup } {
   const clauses = splitClauses(argument);
   const source = clauses.pop() ?? '';
-  if (CONSTANT.test(source))
+  if (isConstant(source))
     throw new Unreadable('@answer must compute the answer from the problem, not state it');
   const printed = formulasIn(question.prompt).map(tokenise);
   const formulas = printed.map(splitStatements);

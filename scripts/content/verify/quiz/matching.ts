@@ -30,7 +30,9 @@ function toleranceFor(choice: Choice, { scope }: Sample, answer: Value, leeway: 
   // An answer in standard form may be far smaller than the noise of numerical calculus.
   const isTiny = choice.text.includes('10^') || /0\.0000/.test(choice.text);
   const noise = isTiny && norm(answer) > 0 ? 0 : NUMERICAL.absolute;
-  const relative = flatten(answer).every(Number.isInteger) ? 1e-12 : NUMERICAL.relative;
+  // A penny in a large sum must still count.
+  const inexact = norm(answer) > 100 ? 1e-8 : NUMERICAL.relative;
+  const relative = flatten(answer).every(Number.isInteger) ? 1e-12 : inexact;
   return { relative, absolute: Math.max(noise, ...room) };
 }
 

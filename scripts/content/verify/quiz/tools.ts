@@ -61,8 +61,10 @@ export function promptTools(formulas: Statement[][], setup: Setup, scope: Scope)
   // A script's own test has no tolerance, so it is not tried at an end such as 1/3.
   const where = (test: (x: number) => unknown, isTolerant = false) =>
     new Criterion((choice) => {
-      if (choice.statements.length === 0) return false;
-      const truth = truthOf(choice.statements, setup);
+      const isInWords = choice.statements.every(({ sides }) => sides.length === 1);
+      const truth = isInWords
+        ? () => /^(?:all|every)/i.test(choice.text)
+        : truthOf(choice.statements, setup);
       const sides = choice.statements.flatMap((statement) => sidesOf(statement, setup));
       const letter = mainLetter(...sides);
       const ends = sides
