@@ -37,9 +37,7 @@ export function PaywallScreen() {
 
   function close() {
     // The store may answer after the user has left.
-    if (!navigation.isFocused()) return;
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.reset({ routes: [{ name: 'Tabs' }] });
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function restoreAndReconnect() {

@@ -12,10 +12,10 @@ const FEATURES = [
   {
     icon: BookOpen,
     title: 'More than 120 topics',
-    detail: 'Advanced ones and all future additions',
+    detail: 'Including future additions',
   },
   { icon: Footprints, title: 'Solved examples', detail: 'Worked one step at a time' },
-  { icon: ListChecks, title: 'Quizzes', detail: 'See how ready you are for the exam' },
+  { icon: ListChecks, title: 'Quizzes', detail: 'See how ready you are' },
   { icon: Lightbulb, title: 'Tips and tricks', detail: 'Shortcuts and curiosities' },
   {
     icon: ChartSpline,
