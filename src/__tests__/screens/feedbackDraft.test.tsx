@@ -92,16 +92,17 @@ describe('starting a report', () => {
   });
 
   it.each([
-    ['Keep my draft', MESSAGE, 'Circles: Area'],
-    ['Use its text for this report', MESSAGE, 'Sine rule'],
-    ['Discard it and report', '', 'Sine rule'],
-  ])('changes an unsent draft only as "%s" says', async (choice, message, about) => {
+    [['Keep my draft'], MESSAGE, 'Circles: Area'],
+    [['Use its text for this report'], MESSAGE, 'Sine rule'],
+    [['Discard it and report', 'Discard'], '', 'Sine rule'],
+    [['Discard it and report', 'Keep writing'], MESSAGE, 'Circles: Area'],
+  ])('changes an unsent draft only as %j says', async (choices, message, about) => {
     await openForm();
     await report(AREA);
     type(MESSAGE);
     await report(SINE);
     expect(store().draft).toMatchObject({ message: MESSAGE, context: AREA });
-    await press(choice);
+    for (const choice of choices) await press(choice);
     expect(field().props.value).toBe(message);
     expect(screen.getByText(about)).toBeOnTheScreen();
   });

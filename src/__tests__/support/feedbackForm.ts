@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp } from './launchApp';
 
@@ -6,7 +6,11 @@ export const MESSAGE = ' x = 2 & y + 1 > 50% #3?\nما هذا؟ 😀\n&bcc=someo
 
 export const field = () => screen.getByLabelText('Message');
 export const type = (text) => fireEvent.changeText(field(), text);
-export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+export async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 /** Starts the app on the form, or kills and restarts it there. */
 export async function openForm() {

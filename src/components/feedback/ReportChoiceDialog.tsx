@@ -1,6 +1,10 @@
+import { useState } from 'react';
+
 import { Dialog } from '@/components/shared';
 import { reportTitle } from '@/services/feedback';
 import type { FeedbackDraft, ReportChoice, ReportContext } from '@/types/feedback';
+
+import { DiscardDialog } from './DiscardDialog';
 
 interface Props {
   draft: FeedbackDraft;
@@ -9,6 +13,11 @@ interface Props {
 }
 
 export function ReportChoiceDialog({ draft, report, onChoose }: Props) {
+  // Discarding asks again: a double tap on "Report a mistake" can land on any button here.
+  const [discarding, setDiscarding] = useState(false);
+  if (discarding) {
+    return <DiscardDialog onKeep={() => onChoose('keep')} onDiscard={() => onChoose('replace')} />;
+  }
   const subject = draft.context ? `Your draft is about “${reportTitle(draft.context)}”. ` : '';
   return (
     <Dialog
@@ -22,7 +31,7 @@ export function ReportChoiceDialog({ draft, report, onChoose }: Props) {
           kind: 'secondary',
           onPress: () => onChoose('attach'),
         },
-        { label: 'Discard it and report', kind: 'danger', onPress: () => onChoose('replace') },
+        { label: 'Discard it and report', kind: 'danger', onPress: () => setDiscarding(true) },
       ]}
       onDismiss={() => onChoose('keep')}
     />

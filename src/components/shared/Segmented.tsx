@@ -34,7 +34,7 @@ export function Segmented<Value>({ label, options, value, onChange, scrolls }: P
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             onLayout={scrolls ? trackOption(option.value) : undefined}
-            style={[styles.option, chosen && styles.chosen]}
+            style={[styles.option, !scrolls && styles.snug, chosen && styles.chosen]}
           >
             <ThemedText variant="label" tone={chosen ? 'onFill' : 'secondary'} centred>
               {option.label}
@@ -74,5 +74,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     outlineOffset: -2,
   },
+  // Wrapping options grow to fill their row, so three can share a 320-wide screen.
+  snug: { paddingHorizontal: SPACE.sm },
   chosen: { borderColor: colors.fill, backgroundColor: colors.fill },
 }));
