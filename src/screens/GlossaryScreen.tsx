@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import { FormulaScope, RichText } from '@/components/formula';
 import {
@@ -31,13 +31,7 @@ const TermCard = memo(function TermCard({ entry }: { entry: GlossaryTerm }) {
   );
 });
 
-const TermList = memo(function TermList({
-  terms,
-  query,
-}: {
-  terms: GlossaryTerm[];
-  query: string;
-}) {
+function TermList({ terms, query }: { terms: GlossaryTerm[]; query: string }) {
   const findTerms = useMemo(() => prepareTermFinder(terms), [terms]);
   return (
     <ColumnList
@@ -55,11 +49,10 @@ const TermList = memo(function TermList({
       }
     />
   );
-});
+}
 
 export function GlossaryScreen() {
   const [query, setQuery] = useState('');
-  const settledQuery = useDeferredValue(query);
   const loading = useLoaded(readGlossary);
   return (
     <Screen
@@ -77,7 +70,7 @@ export function GlossaryScreen() {
       <Awaited loading={loading}>
         {(glossary) => (
           <FormulaScope value={glossary}>
-            <TermList terms={glossary.terms} query={settledQuery} />
+            <TermList terms={glossary.terms} query={query} />
           </FormulaScope>
         )}
       </Awaited>

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Mail from 'lucide-react-native/icons/mail';
+import { View } from 'react-native';
 
-import { ListCard, Screen } from '@/components/shared';
+import { ListCard, Screen, SectionHeading } from '@/components/shared';
+import { SPACE } from '@/theme';
 
 import { AppearanceSection } from './me/AppearanceSection';
 import { ProSection } from './me/ProSection';
@@ -14,13 +17,16 @@ export function MeScreen() {
       <FavouritesSection />
       <NotesSection />
       <HistorySection />
-      <ProSection />
-      <ListCard
-        icon={Mail}
-        title="Contact us"
-        detail="Ask a question, report a problem or give feedback"
-        onPress={() => navigation.navigate('Feedback')}
-      />
+      <SectionHeading icon={LifeBuoy} title="Pro and help" />
+      <View style={{ gap: SPACE.sm }}>
+        <ProSection />
+        <ListCard
+          icon={Mail}
+          title="Contact us"
+          detail="Questions, problems and feedback"
+          onPress={() => navigation.navigate('Feedback')}
+        />
+      </View>
       <AppearanceSection />
     </Screen>
   );

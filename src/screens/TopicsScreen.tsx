@@ -53,7 +53,13 @@ export function TopicsScreen() {
       title="Topics"
       scroll={false}
       actions={
-        <Button kind="quiet" icon={Sigma} label="Formulas" onPress={() => openSheet(chosen)} />
+        <Button
+          kind="quiet"
+          icon={Sigma}
+          label="Formulas"
+          maxScale={1.25}
+          onPress={() => openSheet(chosen)}
+        />
       }
       bar={
         <Segmented scrolls label="Category" options={CHOICES} value={chosen} onChange={setChosen} />

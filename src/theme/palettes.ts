@@ -5,6 +5,8 @@ export interface Palette {
   page: string;
   card: string;
   tint: string;
+  /** Sets a summary's formula off from its card. */
+  band: string;
   /** Outlines cards. Too pale to be the only edge of a field, which uses `muted`. */
   border: string;
   text: string;
@@ -28,6 +30,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     page: '#F0F7FF',
     card: '#FFFFFF',
     tint: '#DBEAFE',
+    band: '#F4F9FF',
     border: '#D3E3F8',
     text: '#1E293B',
     secondary: '#3F4D63',
@@ -64,6 +67,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     page: '#1A1A2E',
     card: '#0F3460',
     tint: '#1A4A7A',
+    band: '#0B294D',
     border: '#1F5184',
     text: '#FFFFFF',
     secondary: '#DDE5EF',

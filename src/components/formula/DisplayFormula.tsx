@@ -10,6 +10,8 @@ import { Sideways } from './Sideways';
 
 /** A formula that just misses the column shrinks this far before it is made to scroll. */
 const TIGHTEST_FIT = 0.82;
+/** And this far before it is broken into lines. */
+const SNUG_FIT = 0.9;
 
 /** A formula's lines, one under another, with those after the first indented. */
 export function FormulaBlock({ drawing, room }: { drawing: Drawing; room: number }) {
@@ -42,6 +44,11 @@ export function FormulaBlock({ drawing, room }: { drawing: Drawing; room: number
 export const DisplayFormula = memo(function DisplayFormula({ latex }: { latex: string }) {
   const em = useCurrentTheme().text.body.fontSize * MATHS_SCALE;
   const room = useColumnWidth();
-  const drawing = drawFormula(useFormulaSource(), { latex, display: true, em, maxWidth: room - 1 });
+  const drawing = drawFormula(useFormulaSource(), {
+    latex,
+    display: true,
+    em,
+    maxWidth: (room - 1) / SNUG_FIT,
+  });
   return <FormulaBlock drawing={drawing} room={room} />;
 });

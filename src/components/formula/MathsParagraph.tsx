@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle, type ViewProps } from 'react-native';
 
 import { useColumnWidth } from '@/components/shared';
 import type { Run } from '@/services/text/runs';
@@ -16,7 +16,7 @@ import { TopicLink } from './TopicLink';
 const SPACE_WIDTH = 0.3;
 export const LETTER_WIDTH = 0.62;
 
-interface Props {
+interface Props extends Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   runs: Run[];
   textStyle: TextStyle & { fontSize: number; color: string };
   centred?: boolean;
@@ -26,7 +26,7 @@ interface Props {
  * A paragraph with maths in it, as a wrapping row of words on a shared baseline. A view nested in
  * `Text` sits wrongly on phones; this one layout is the same there as in a browser.
  */
-export function MathsParagraph({ runs, textStyle, centred }: Props) {
+export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) {
   const source = useFormulaSource();
   const room = useColumnWidth();
   const { fontSize, color } = textStyle;
@@ -92,6 +92,7 @@ export function MathsParagraph({ runs, textStyle, centred }: Props) {
     <View
       role="group"
       accessible
+      {...actions}
       aria-label={speakRuns(runs, source.formulas)}
       style={[styles.row, centred && styles.centred]}
     >

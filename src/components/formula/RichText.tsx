@@ -6,6 +6,7 @@ import { parsePassage, type Run } from '@/services/text/runs';
 import { FONT, SPACE, useCurrentTheme, type TextVariant } from '@/theme';
 
 import { DisplayFormula } from './DisplayFormula';
+import { LinkedMathsParagraph } from './LinkedMathsParagraph';
 import { MathsParagraph } from './MathsParagraph';
 import { TopicLink } from './TopicLink';
 
@@ -19,7 +20,8 @@ function Paragraph({ runs, variant = 'body', tone = 'text', centred }: Look & { 
   const { text, colors } = useCurrentTheme();
   if (runs.some((run) => run.type === 'maths')) {
     const textStyle = { ...text[variant], color: colors[tone] };
-    return <MathsParagraph runs={runs} textStyle={textStyle} centred={centred} />;
+    const Layout = runs.some((run) => run.type === 'link') ? LinkedMathsParagraph : MathsParagraph;
+    return <Layout runs={runs} textStyle={textStyle} centred={centred} />;
   }
   return (
     <ThemedText variant={variant} tone={tone} centred={centred}>

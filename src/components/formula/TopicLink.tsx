@@ -2,7 +2,6 @@ import { useLinkProps } from '@react-navigation/native';
 import { Text, type GestureResponderEvent, type StyleProp, type TextStyle } from 'react-native';
 
 import { useOpenTopic } from '@/hooks/useOpenTopic';
-import { findListing } from '@/services/content';
 import { useCurrentTheme } from '@/theme';
 
 interface Props {
@@ -18,8 +17,7 @@ export function TopicLink({ topicId, text, style }: Props) {
   const link = useLinkProps({ screen: 'Topic', params: { id: topicId } });
   const onPress = (event: GestureResponderEvent) => {
     event?.preventDefault();
-    const topic = findListing(topicId);
-    if (topic) openTopic(topic);
+    openTopic(topicId);
   };
   return (
     <Text

@@ -12,9 +12,11 @@ interface Props {
   kind?: keyof typeof TONES;
   icon?: IconShape;
   disabled?: boolean;
+  /** Limits the label's growth, for a button in a bar. */
+  maxScale?: number;
 }
 
-export function Button({ label, onPress, kind = 'primary', icon, disabled }: Props) {
+export function Button({ label, onPress, kind = 'primary', icon, disabled, maxScale }: Props) {
   const styles = useStyles();
   return (
     <Tappable
@@ -23,7 +25,13 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled }: Pro
       style={[styles.button, styles[kind], disabled && styles.disabled]}
     >
       {icon && <Icon shape={icon} tone={TONES[kind]} />}
-      <ThemedText variant="strong" tone={TONES[kind]} centred style={styles.label}>
+      <ThemedText
+        variant="strong"
+        tone={TONES[kind]}
+        centred
+        maxScale={maxScale}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </Tappable>

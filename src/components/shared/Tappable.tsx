@@ -1,5 +1,7 @@
 import {
+  Platform,
   Pressable,
+  type GestureResponderEvent,
   StyleSheet,
   type PressableProps,
   type StyleProp,
@@ -11,10 +13,17 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** Anything that can be tapped: a button unless given another role, and it shows the press. */
-export function Tappable({ style, ...rest }: Props) {
+export function Tappable({ style, role = 'button', ...rest }: Props) {
+  // In a browser, Pressable takes the space bar for buttons only; radios and tabs need it too.
+  const onKeyDown = (event: GestureResponderEvent & { key: string }) => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    rest.onPress?.(event);
+  };
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && Platform.OS === 'web' && { onKeyDown })}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

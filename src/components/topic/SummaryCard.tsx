@@ -81,7 +81,11 @@ export const SummaryCard = memo(function SummaryCard({
       <ThemedText variant="strong" level={headingLevel} style={styles.title}>
         {title}
       </ThemedText>
-      {latex && <Formula title={title} latex={latex} />}
+      {latex && (
+        <View style={styles.band}>
+          <Formula title={title} latex={latex} />
+        </View>
+      )}
       <RichText
         text={text}
         variant={latex ? 'small' : 'body'}
@@ -101,6 +105,14 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   kind: { flex: 1, textTransform: 'uppercase', letterSpacing: 0.8 },
   title: { pointerEvents: 'none' },
+  // It runs from edge to edge of the card, so it takes no width from the formula.
+  band: {
+    marginHorizontal: SIZE.border - SPACE.md,
+    marginVertical: SPACE.xs,
+    paddingHorizontal: SPACE.md - SIZE.border,
+    paddingVertical: 12,
+    backgroundColor: colors.band,
+  },
   shrinks: { flexShrink: 1 },
   cover: {
     minHeight: SIZE.touch,

@@ -32,7 +32,7 @@ export const TopicRow = memo(function TopicRow({ topic, showCategory }: Props) {
       detail={showCategory ? `${topic.category} · ${level}` : level}
       stripe={colors.category[topic.category]}
       locked={!canOpen(topic.tier)}
-      onPress={() => openTopic(topic)}
+      onPress={() => openTopic(topic.id)}
       action={<FavouriteStar topic={topic} />}
     />
   );

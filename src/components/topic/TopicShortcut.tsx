@@ -19,7 +19,7 @@ export function TopicShortcut({ topic, reason, icon }: Props) {
       detail={topic.title}
       icon={icon}
       locked={!canOpen(topic.tier)}
-      onPress={() => openTopic(topic)}
+      onPress={() => openTopic(topic.id)}
     />
   );
 }

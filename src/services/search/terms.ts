@@ -10,7 +10,7 @@ export function prepareTermFinder(terms: GlossaryTerm[]): (query: string) => Glo
     definition: foldText(entry.definition.replace(/\$[^$]*\$/g, ' ')),
   }));
   return (query) => {
-    const wanted = foldText(query).trim().replace(/\s+/g, ' ');
+    const wanted = foldText(query);
     const ranks: GlossaryTerm[][] = [[], [], []];
     for (const { entry, name, definition } of entries) {
       const found = [name.startsWith(wanted), name.includes(wanted), definition.includes(wanted)];
