@@ -54,6 +54,7 @@ test.each(rows`
   1\text{ km} = 1000\text{ m}
   1 + 2 + \cdots + 100 = 5050
   x = 1, 2, 3
+  i + e = 180^\circ
   e = 0.6,\quad e^2 = 1 - \frac{16}{25}
   17 \div 5 = 3\text{ remainder } 2
   3x + 1 \equiv A(x + 1) + B

@@ -12,7 +12,7 @@ import { mutantsOf } from './mutants';
 import type { Scope } from './scope';
 import { Setup, splitClauses } from './setup';
 
-export interface CardResult {
+interface CardResult {
   errors: { directive: Directive | null; message: string }[];
   mutants: number;
   survivors: string[];

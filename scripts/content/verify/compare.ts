@@ -57,7 +57,7 @@ export function changeOver(side: Tree, letter: string, scope: Scope): Value {
   return subtract(evaluate(side, anchored), evaluate(side, anchored.with(letter, from)));
 }
 
-export function integrationLetter(sides: Tree[], scope: Scope): string | null {
+function integrationLetter(sides: Tree[], scope: Scope): string | null {
   const integrals = sides.flatMap(nodesOf).filter(({ op }) => op === 'antiderivative');
   if (integrals.length === 0) return null;
   return integrals.find(({ text }) => text === 'x' || !scope.binds(text))?.text ?? 'x';

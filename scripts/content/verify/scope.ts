@@ -8,7 +8,7 @@ import { FUNCTIONS } from './maths/functions';
 export type Binding = (scope: Scope) => unknown;
 
 /** How the notation is read. */
-export interface Settings {
+interface Settings {
   /** In radians: 1, or `DEGREE`. */
   angleUnit: number;
   percent: number;
@@ -22,7 +22,7 @@ export interface Settings {
 }
 
 /** One sample point: what is bound, and how any other letter gets its value. */
-export interface Point {
+interface Point {
   bindings: Map<string, Binding>;
   draw(name: string): Value | undefined;
 }

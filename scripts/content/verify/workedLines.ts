@@ -6,7 +6,7 @@ import { isSymbol, spell, tokenise } from './latex/tokens';
 import { mutantsOf } from './mutants';
 import { judgeWorkedLink } from './workedLinks';
 
-export interface WorkedResult {
+interface WorkedResult {
   errors: Problem[];
   notes: Problem[];
   links: number;
@@ -43,15 +43,19 @@ function judgeLinks(statement: Statement, variables: string[]): JudgedLink[] {
   });
 }
 
-/** A topic that says `e = 0.6` or `i = 0.005` uses that letter as a variable. */
+const isAngleSum = ({ tokens }: Statement) =>
+  tokens.includes('\\degree') && !tokens.some((token) => /\^|sin|cos|tan|cis|arg/.test(token));
+
+/** A topic that says `e = 0.6` or `i + e = 180^\circ` uses those letters as variables. */
 function variablesIn(statements: Statement[]): string[] {
+  const assigns = (statement: Statement, letter: string) =>
+    statement.sides[0]!.tokens.join('') === letter &&
+    !statement.tokens.some((token) => token.startsWith('2.7')) &&
+    judgeLinks(statement, []).some(({ verdict }) => verdict?.holds === false);
   return ['e', 'i'].filter((letter) =>
     statements.some(
       (statement) =>
-        statement.sides.some(({ tokens }) => tokens.join('') === letter) &&
-        statement.sides[0]!.tokens.length === 1 &&
-        !statement.tokens.some((token) => token.startsWith('2.7')) &&
-        judgeLinks(statement, []).some(({ verdict }) => verdict?.holds === false)
+        assigns(statement, letter) || (statement.tokens.includes(letter) && isAngleSum(statement))
     )
   );
 }

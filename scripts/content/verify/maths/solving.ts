@@ -63,7 +63,7 @@ export function roots(...coefficients: number[]): Scalar[] {
   const guesses: Value[] = coefficients
     .slice(1)
     .map((_, k) => math.complex({ r: 1.3, phi: k + 0.4 }));
-  for (let step = 0, moved = 1; step < 200 && moved > 1e-14; step++) {
+  for (let step = 0, moved = 1; step < 200 && moved > 1e-12; step++) {
     moved = 0;
     guesses.forEach((z, k) => {
       const gaps = guesses.filter((_, j) => j !== k).map((other) => subtract(z, other));

@@ -8,7 +8,7 @@ import type { Scope } from '../scope';
 import { Setup, splitClauses } from '../setup';
 import { formulasIn, readChoice } from './choices';
 import { type Leeway, matches, type Sample } from './matching';
-import { learnDefinitions, promptTools } from './tools';
+import { learnDefinitions, promptTools, SolutionSet } from './tools';
 
 type Question = Pick<QuizQuestion, 'prompt' | 'choices' | 'correctIndex'>;
 
@@ -37,6 +37,7 @@ function sampleAnswer(argument: string, question: Question): { samples: Sample[]
     // An answer that read no letter is the same at every point.
     const isFixed = samples[0]?.scope.describe() === '' && isValue(samples[0].answer);
     samples.push({ scope, answer: isFixed ? samples[0]!.answer : script(scope, tools(scope)) });
+    if (samples[0]?.answer instanceof SolutionSet) break;
   }
   return { samples, setup };
 }

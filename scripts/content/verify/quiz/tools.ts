@@ -17,6 +17,9 @@ export class Criterion {
   constructor(readonly accepts: (choice: Choice) => boolean | null) {}
 }
 
+/** A criterion that tries its own points, so one sample of it is enough. */
+export class SolutionSet extends Criterion {}
+
 /** An equation, as the value of an expression that is zero on it. */
 export class Locus {
   constructor(readonly residual: number) {}
@@ -60,7 +63,7 @@ export function promptTools(formulas: Statement[][], setup: Setup, scope: Scope)
       evaluate(side, scope.with(letter, x));
   // A script's own test has no tolerance, so it is not tried at an end such as 1/3.
   const where = (test: (x: number) => unknown, isTolerant = false) =>
-    new Criterion((choice) => {
+    new SolutionSet((choice) => {
       const isInWords = choice.statements.every(({ sides }) => sides.length === 1);
       const truth = isInWords
         ? () => /^(?:all|every)/i.test(choice.text)
