@@ -58,7 +58,10 @@ export function searchTopics(index: SearchIndex, query: string): string[] {
   });
   results.sort((a, b) => b.score - a.score || b.tieBreak - a.tieBreak);
 
+  const [best] = results;
+  if (!best || words.length === 1) return results.map(({ id }) => id);
   // A topic that shares only a stray word with a longer query is noise.
-  const wordsNeeded = words.length > 1 ? (results[0]?.wordsFound ?? 0) / 2 : -1;
-  return results.filter(({ wordsFound }) => wordsFound > wordsNeeded).map(({ id }) => id);
+  return results
+    .filter(({ score, wordsFound }) => wordsFound > best.wordsFound / 2 || score >= best.score / 2)
+    .map(({ id }) => id);
 }
