@@ -8,6 +8,9 @@ import {
   zoomed,
 } from '@/services/maths/graph/viewport';
 
+/** Magnifies about `focus`, or else about the centre. */
+export type Zoom = (factor: number, focus?: Point) => void;
+
 /** The graph's frame, and moves that keep their identity so that a gesture outlives a render. */
 export function useGraphView() {
   const [frame, setFrame] = useState<Frame>({ ...HOME_VIEWPORT, width: 0, height: 0 });

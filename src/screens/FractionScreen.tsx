@@ -1,10 +1,17 @@
 import { ThemedText } from '@/components/shared';
-import { AnswerCard, AnswerLine, MathsField, NoAnswer, ToolPage } from '@/components/tools';
+import {
+  AnswerCard,
+  AnswerLine,
+  CHECK_FIELDS,
+  MathsField,
+  NoAnswer,
+  ToolPage,
+} from '@/components/tools';
 import { useToolForm } from '@/hooks/useToolForm';
 import { approximateDecimal, type ApproximationOutcome } from '@/services/maths/approximate';
 
 function FractionAnswer({ answer }: { answer: ApproximationOutcome }) {
-  if (!answer.ok) return <NoAnswer message="Check the marked fields" />;
+  if (!answer.ok) return <NoAnswer message={CHECK_FIELDS} />;
   const { fraction, mixed, error, isExact } = answer.value;
   return (
     <AnswerCard title={isExact ? 'Exact fraction' : 'Closest fraction'} spoken={fraction}>

@@ -28,7 +28,7 @@ export function MatrixScreen() {
   return (
     <ToolPage
       title="3×3 matrix solver"
-      instructions="Cells take decimals and fractions such as 3/4."
+      instructions="Each cell takes a whole number, a decimal or a fraction such as 3/4."
       action="Calculate"
       onSubmit={submit}
       answer={answer && <Results {...answer} />}

@@ -53,7 +53,7 @@ const GROUPS = [
         route: 'Systems',
         icon: Braces,
         title: 'Systems solver',
-        detail: 'Simultaneous linear equations',
+        detail: 'Simultaneous equations',
       },
       {
         route: 'Matrix',

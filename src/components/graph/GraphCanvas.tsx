@@ -18,7 +18,7 @@ import { RADIUS, SIZE, themedStyles } from '@/theme';
 import { GraphPaper } from './GraphPaper';
 import { PointMarker } from './PointMarker';
 import { useCurveColours } from './useCurveColours';
-import { useWheelZoom } from './useWheelZoom';
+import { useZoomInput } from './useZoomInput';
 
 const TAP_SLOP = 8;
 
@@ -33,7 +33,7 @@ export function GraphCanvas({ view: { frame, moves }, curves, point, onTap }: Pr
   const styles = useStyles();
   const colours = useCurveColours();
   const surface = useRef<View>(null);
-  useWheelZoom(surface, moves.zoom);
+  const pinch = useZoomInput(surface, moves.zoom);
 
   // Every move samples the curves afresh, so the gestures run on the JavaScript thread.
   const gesture = Gesture.Race(
@@ -45,9 +45,7 @@ export function GraphCanvas({ view: { frame, moves }, curves, point, onTap }: Pr
         .onChange(({ changeX, changeY }) => moves.pan(changeX, changeY)),
       Gesture.Pinch()
         .runOnJS(true)
-        .onChange(({ scaleChange, focalX, focalY }) =>
-          moves.zoom(scaleChange, { x: focalX, y: focalY })
-        )
+        .onChange(({ scaleChange, focalX, focalY }) => pinch(scaleChange, { x: focalX, y: focalY }))
     ),
     Gesture.Tap()
       .runOnJS(true)

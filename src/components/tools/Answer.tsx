@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Notice, ThemedText, useAnnouncement } from '@/components/shared';
 import { SPACE } from '@/theme';
 
+/** For a form whose errors are given under its fields. */
+export const CHECK_FIELDS = 'Check the fields marked above';
+
 interface AnswerProps {
   title: string;
   /** What a screen reader says when the answer appears. */
@@ -25,11 +28,19 @@ export function AnswerCard({ title, spoken, children }: AnswerProps) {
   );
 }
 
+export const fitsLarge = (text: string) => text.length <= 16;
+
+interface LineProps {
+  text: string;
+  note?: string | null;
+  small?: boolean;
+}
+
 /** One line of an answer, with an optional smaller line that explains it. */
-export function AnswerLine({ text, note }: { text: string; note?: string | null }) {
+export function AnswerLine({ text, note, small = !fitsLarge(text) }: LineProps) {
   return (
     <View>
-      <ThemedText selectable variant={text.length > 16 ? 'heading' : 'title'} tone="accent">
+      <ThemedText selectable variant={small ? 'heading' : 'title'} tone="accent">
         {text}
       </ThemedText>
       {!!note && (

@@ -2,7 +2,13 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ThemedText, useAnnouncement } from '@/components/shared';
-import { type Caret, deleteBackwards, type Draft, typeKey } from '@/services/maths/keypad';
+import {
+  type Caret,
+  caretAfterEdit,
+  deleteBackwards,
+  type Draft,
+  typeKey,
+} from '@/services/maths/keypad';
 import type { Outcome } from '@/services/maths/outcome';
 import { SPACE, themedStyles } from '@/theme';
 
@@ -42,6 +48,7 @@ export function CalculatorPad({ expression, calculation, onEdit, onCalculate }: 
         selection={movedCaret}
         onFocus={() => setMovedCaret(undefined)}
         onChangeText={(text) => {
+          caret.current = caretAfterEdit(expression, text);
           setMovedCaret(undefined);
           onEdit(text);
         }}

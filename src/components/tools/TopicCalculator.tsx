@@ -7,11 +7,19 @@ import { runTopicCalculator } from '@/services/maths/topicCalculator';
 import { SPACE } from '@/theme';
 import type { Calculator } from '@/types/calculator';
 
-import { AnswerCard, AnswerLine, NoAnswer } from './Answer';
+import { AnswerCard, AnswerLine, CHECK_FIELDS, NoAnswer } from './Answer';
 import { MathsField } from './MathsField';
 
-export function TopicCalculator({ calculator }: { calculator: Calculator }) {
-  const { input, answer, edit, submit } = useToolForm({}, (typed: Record<string, string>) =>
+const BLANK: Record<string, string> = {};
+
+interface Props {
+  calculator: Calculator;
+  /** The answer comes last, so whatever scrolls this form can then bring its end into view. */
+  onAnswerShown?: () => void;
+}
+
+export function TopicCalculator({ calculator, onAnswerShown }: Props) {
+  const { input, answer, edit, submit } = useToolForm(BLANK, (typed) =>
     runTopicCalculator(calculator, typed)
   );
   return (
@@ -39,12 +47,16 @@ export function TopicCalculator({ calculator }: { calculator: Calculator }) {
           submit();
         }}
       />
-      {answer?.status === 'invalid' && <NoAnswer message="Check the marked fields" />}
-      {answer?.status === 'unanswerable' && <NoAnswer message={answer.text} />}
-      {answer?.status === 'answered' && (
-        <AnswerCard title={calculator.resultLabel} spoken={answer.text}>
-          <AnswerLine text={answer.text} />
-        </AnswerCard>
+      {answer && (
+        <View onLayout={onAnswerShown}>
+          {answer.status === 'answered' ? (
+            <AnswerCard title={calculator.resultLabel} spoken={answer.text}>
+              <AnswerLine text={answer.text} />
+            </AnswerCard>
+          ) : (
+            <NoAnswer message={answer.status === 'invalid' ? CHECK_FIELDS : answer.text} />
+          )}
+        </View>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ShownNumber } from '@/services/maths/format';
 
-import { AnswerCard, AnswerLine } from './Answer';
+import { AnswerCard, AnswerLine, fitsLarge } from './Answer';
 
 interface Props {
   title: string;
@@ -16,7 +16,7 @@ export function Unknowns({ title, values }: Props) {
   return (
     <AnswerCard title={title} spoken={lines.map(({ text }) => text).join(', ')}>
       {lines.map((line, index) => (
-        <AnswerLine key={index} {...line} />
+        <AnswerLine key={index} {...line} small={!lines.every(({ text }) => fitsLarge(text))} />
       ))}
     </AnswerCard>
   );

@@ -1,4 +1,4 @@
-export { AnswerCard, AnswerLine, NoAnswer } from './Answer';
+export { AnswerCard, AnswerLine, CHECK_FIELDS, NoAnswer } from './Answer';
 export { CalculatorPad } from './CalculatorPad';
 export { CellGrid, describeCellErrors } from './CellGrid';
 export { MathsField } from './MathsField';

@@ -7,7 +7,12 @@ export function CalculatorSection({ topic }: { topic: Topic }) {
   const { scrollProps } = useRememberedPlace(topic.id, 'calculator');
   return (
     <ScrollingColumn {...scrollProps}>
-      {topic.calculator && <TopicCalculator calculator={topic.calculator} />}
+      {topic.calculator && (
+        <TopicCalculator
+          calculator={topic.calculator}
+          onAnswerShown={() => scrollProps.ref.current?.scrollToEnd()}
+        />
+      )}
     </ScrollingColumn>
   );
 }

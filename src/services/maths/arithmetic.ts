@@ -16,6 +16,8 @@ export const ONE = new Fraction(1);
 
 /** Twelve digits are shown; the rest make their rounding safe. */
 const LARGEST_ERROR = 1e-17;
+/** A series costs about the square of its digits: this buys 620 at 22 digits and 13 at 150. */
+const SERIES_BUDGET = 300_000;
 const DIGIT_LADDER = [22, 60, 150].map((precision) => Decimal.clone({ precision }));
 
 export const isExact = (x: Real): x is Fraction => x instanceof Fraction;
@@ -45,6 +47,7 @@ export class Arithmetic {
   private readonly roundoff: number;
   /** The most digits, or the largest exponent, of any number that has been rounded so far. */
   private reach = 0;
+  private spent = 0;
 
   constructor(Digits: Decimal.Constructor) {
     this.Digits = Digits;
@@ -73,6 +76,13 @@ export class Arithmetic {
     if (!isExact(x)) return x;
     this.reach = Math.max(this.reach, digitsIn(x));
     return this.rounded(decimalOf(x, this.Digits));
+  }
+
+  /** As `inexact`, for the input of a series such as sin or ln. Too many are refused as too slow. */
+  seriesInput(x: Real): Inexact {
+    this.spent += this.Digits.precision ** 2;
+    if (this.spent > SERIES_BUDGET) throw new Refusal('precision');
+    return this.inexact(x);
   }
 
   exact(x: Fraction): Real {
@@ -112,7 +122,7 @@ export class Arithmetic {
   /** The closest fraction whose denominator is at most `limit`. */
   nearbyFraction(x: Inexact, limit: number): Fraction {
     const [top, bottom] = x.value.toFraction(limit).map((part) => BigInt(part.toFixed()));
-    return new Fraction(top ?? 0, bottom);
+    return new Fraction(top ?? 0, bottom ?? 1);
   }
 
   /** Sees that √9 is 3, so that it can be a factorial's input or a negative number's power. */

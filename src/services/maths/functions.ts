@@ -29,13 +29,13 @@ export function squareRoot(maths: Arithmetic, x: Real): Real {
 export function naturalLog(maths: Arithmetic, x: Real): Real {
   if (signOf(x) <= 0) throw undefinedBecause('a logarithm needs a positive number');
   if (isExact(x) && x.equals(1)) return ZERO;
-  const { value, error } = maths.inexact(x);
+  const { value, error } = maths.seriesInput(x);
   return maths.cancelled(value.ln(), Math.log10(error));
 }
 
 export function exponential(maths: Arithmetic, x: Real): Real {
   if (signOf(x) === 0) return ONE;
-  const { value, error } = maths.inexact(x);
+  const { value, error } = maths.seriesInput(x);
   const size = Math.abs(value.toNumber());
   if (size > MATHS_LIMITS.workingExponent * Math.LN10) {
     throw new Refusal(value.isPositive() ? 'too-large' : 'too-small');

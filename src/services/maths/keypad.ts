@@ -29,6 +29,16 @@ export function typeKey({ text, caret }: Draft, key: string, isAnswered: boolean
   return draftOf(before + times + key, text.slice(caret.end));
 }
 
+/** Where an edit by the keyboard ended. A paste or dictation may not report the caret itself. */
+export function caretAfterEdit(old: string, text: string): Caret {
+  const shared = Math.min(old.length, text.length);
+  let head = 0;
+  while (head < shared && old[head] === text[head]) head += 1;
+  let tail = 0;
+  while (head + tail < shared && old.at(-1 - tail) === text.at(-1 - tail)) tail += 1;
+  return { start: text.length - tail, end: text.length - tail };
+}
+
 /** Removes the selection, or else what one key would have typed before the caret. */
 export function deleteBackwards({ text, caret }: Draft): Draft {
   const before = text.slice(0, caret.start);

@@ -26,7 +26,7 @@ function reduce(maths: Arithmetic, angle: Real, unit: AngleUnit) {
 /** Within 45° of zero, none of these magnifies a relative error by more than π/2. */
 function nearZero(maths: Arithmetic, name: 'sin' | 'cos' | 'tan', radians: Real): Real {
   if (signOf(radians) === 0) return name === 'cos' ? ONE : ZERO;
-  const { value, error } = maths.inexact(radians);
+  const { value, error } = maths.seriesInput(radians);
   // The series of a tiny angle ends at its first term, which decimal.js is slow to notice.
   const first = name === 'cos' ? new maths.Digits(1) : value;
   return maths.rounded(value.e < -maths.Digits.precision ? first : value[name](), 2 * error);

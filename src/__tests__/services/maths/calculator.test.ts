@@ -67,6 +67,8 @@ it.each([
   ['sin(10^-300)', '1e-300'],
   ['tan(101π/2)', 'error:undefined'],
   ['sin(10^500)', 'error:precision'],
+  [`${'0sin2+'.repeat(5)}(π+10^-80-π)`, '1e-80'],
+  [`${'0sin2+'.repeat(50)}(π+10^-80-π)`, 'error:precision'],
 ])('gives %s = %s in radians', (text, expected) => {
   expect(calculate(text, 'rad')).toBe(expected);
 });
