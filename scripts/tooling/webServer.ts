@@ -9,11 +9,11 @@ import sirv from 'sirv';
 export const TEST_WEB_DIR = process.env.WEB_DIR ?? '.cache/web-test';
 
 /** Serves that build on loopback, on `WEB_PORT` or else any free port. */
-export async function serveTestBuild() {
-  if (!existsSync(join(TEST_WEB_DIR, 'index.html'))) {
-    throw new Error(`${TEST_WEB_DIR} holds no web build. Run "npm test -- e2e", or set WEB_DIR.`);
+export async function serveTestBuild(folder = TEST_WEB_DIR) {
+  if (!existsSync(join(folder, 'index.html'))) {
+    throw new Error(`${folder} holds no web build. Run "npm test -- e2e", or set WEB_DIR.`);
   }
-  const server = createServer(sirv(TEST_WEB_DIR, { single: true, etag: true }));
+  const server = createServer(sirv(folder, { single: true, etag: true }));
   await once(server.listen(Number(process.env.WEB_PORT ?? 0), '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

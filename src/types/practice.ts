@@ -58,4 +58,3 @@ export const glossarySchema = z.object({
   terms: z.array(glossaryTermSchema),
   formulas: formulaSetSchema,
 });
-export type Glossary = z.infer<typeof glossarySchema>;

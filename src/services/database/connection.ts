@@ -1,12 +1,13 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { migrateUserData } from './migrations';
+import { openFile } from './openFile';
 
 let userDatabase: SQLiteDatabase | undefined;
 let lastJob: Promise<unknown> = Promise.resolve();
 
 async function openUserDatabase(): Promise<SQLiteDatabase> {
-  const database = await openDatabaseAsync('user.db');
+  const database = await openFile('user.db');
   await migrateUserData(database);
   return database;
 }
@@ -25,5 +26,5 @@ export function withUserData<Result>(
  * one. It opens in turn, because two first opens at once race on the web.
  */
 export function openContentDatabase(): Promise<SQLiteDatabase> {
-  return withUserData(() => openDatabaseAsync('content.db'));
+  return withUserData(() => openFile('content.db'));
 }

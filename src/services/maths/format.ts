@@ -21,7 +21,7 @@ export function answerText(x: Real): string {
   return decimalText(x);
 }
 
-export const fractionText = (x: Fraction): string => withMinusSigns(x.toFraction());
+const fractionText = (x: Fraction): string => withMinusSigns(x.toFraction());
 
 /** A solver's answer: `text` is a fraction where that is exact, and then `decimal` explains it. */
 export interface ShownNumber {

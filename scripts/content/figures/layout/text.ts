@@ -3,7 +3,7 @@ import { drawLatex } from '../../typeset';
 /** LaTeX or a number. A newline starts another line. */
 export type Caption = string | number;
 
-export const LABEL_SIZE = 13;
+const LABEL_SIZE = 13;
 export const SMALL_LABEL_SIZE = 12;
 const LINE_GAP = 3;
 

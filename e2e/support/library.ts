@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+
+import catalogue from '../../assets/content/catalogue.json';
+import { expect } from './index';
+
+export const TOPICS = catalogue.topics;
+
+export async function setTextScale(page: Page, textScale: number) {
+  await page.addInitScript(
+    (value) => localStorage.setItem('appearance.v1', value),
+    JSON.stringify({ theme: 'system', textScale })
+  );
+}
+
+/** Formulas and figures that are cut off or leave the screen without a way to scroll to them. */
+function findOverflow() {
+  const faults: string[] = [];
+  const scrollsSideways = (element: Element | null) => {
+    for (; element; element = element.parentElement) {
+      if (element.nextElementSibling?.textContent === 'Scroll sideways') return true;
+    }
+    return false;
+  };
+  if (document.documentElement.scrollWidth > innerWidth) faults.push('the page scrolls sideways');
+  for (const svg of document.querySelectorAll(
+    '[data-testid=formula] svg, [data-testid=figure] svg'
+  )) {
+    if (!svg.checkVisibility()) continue;
+    const name = svg.closest('[aria-label]')?.getAttribute('aria-label');
+    const box = svg.getBoundingClientRect();
+    const holder = (
+      svg.closest('[role=cell], [role=columnheader]') ?? document.body
+    ).getBoundingClientRect();
+    const margin = holder.width === innerWidth ? 12 : 0;
+    const inside = box.left >= holder.left + margin - 1 && box.right <= holder.right - margin + 1;
+    if (!inside && !scrollsSideways(svg)) faults.push(`out of bounds: ${name}`);
+    if (!svg.closest('[data-testid=formula]')) continue;
+    const ink = svg.firstElementChild!.getBoundingClientRect();
+    const spill = Math.max(
+      box.left - ink.left,
+      ink.right - box.right,
+      box.top - ink.top,
+      ink.bottom - box.bottom
+    );
+    if (spill > 0.5) faults.push(`clipped: ${name}`);
+  }
+  const rawLatex = document.body.innerText.match(/\\[a-z]{2,}|\$|\*\*/i);
+  return rawLatex ? [...faults, `raw marks: ${rawLatex[0]}`] : faults;
+}
+
+export async function expectNothingClipped(page: Page, where: string) {
+  expect.soft(await page.evaluate(findOverflow), where).toEqual([]);
+}
