@@ -19,5 +19,7 @@ export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
  * `documents.json`: rows of kind, id and JSON text. The id is the topic's, or empty where a kind
  * has one document. Text, unlike object literals, costs a phone nothing until it is parsed.
  */
-export const documentRowsSchema = z.array(z.tuple([z.enum(DOCUMENT_KINDS), z.string(), z.string()]));
+export const documentRowsSchema = z.array(
+  z.tuple([z.enum(DOCUMENT_KINDS), z.string(), z.string()])
+);
 export type DocumentRow = z.infer<typeof documentRowsSchema>[number];
