@@ -81,7 +81,8 @@ test('Acceptance 12: offline, Pro checked 2 days earlier opens, and Subscribe sa
   await expect(page.getByTestId('formula').first()).toBeVisible();
   await expect(button(page, 'Unlock')).toHaveCount(0);
 
-  await page.goto('/me');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
   await expect(button(page, /^Pro status, Trial/)).toBeVisible();
   await expect(page.getByText(/go online/)).toHaveCount(0);
   await context.setOffline(true);

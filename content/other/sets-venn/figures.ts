@@ -1,6 +1,6 @@
 import { figure, venn } from '@figures';
 
-const sets = ['A', 'B'];
+const sets: [string, string] = ['A', 'B'];
 
 export default {
   main: figure(
