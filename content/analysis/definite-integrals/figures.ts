@@ -14,7 +14,7 @@ export default {
       g.text([Math.PI / 2, 0.6], words('positive'));
       g.text([1.5 * Math.PI, -0.6], words('negative'));
     }),
-    graph({ x: [-2.6, 3.6], y: [-0.6, 5.4], xTicks: [-1, 2], yTicks: false }, (g) => {
+    graph({ x: [-2.6, 3.6], y: [-0.6, 5.4], xTicks: [-1, 2], yTicks: false, grid: false }, (g) => {
       g.area(line, [-1, 2], { to: parabola, fill: 'green' });
       g.curve(parabola, { label: 'y = x^2', labelAt: 1.5, side: 'right' });
       g.curve(line, { tone: 'red', label: 'y = x + 2', labelAt: 1.5, side: 'above-left' });

@@ -21,7 +21,7 @@ export default {
         yTicks: [1],
       },
       (g) => {
-        g.curve(Math.cos, { label: tex`y = \cos x`, labelAt: 1.3 });
+        g.curve(Math.cos, { label: tex`y = \cos x`, labelAt: 1.3, side: 'below-left' });
         g.curve((x) => x, { tone: 'ink', label: 'y = x', labelAt: 1.12 });
         g.path(cobweb, { tone: 'red', thin: true });
       }

@@ -12,19 +12,21 @@ export default {
         height: 180,
         grid: false,
         xTicks: piTicks(-0.5, 2, 0.5),
-        yTicks: [-1, 1],
+        yTicks: [-1],
         title: '$y = \\sec x$, with $\\cos x$ dashed',
       },
       (g) => {
         [-1, 1, 3].forEach((k) => g.asymptote({ x: k * QUARTER_TURN }));
         g.curve(Math.cos, { tone: 'green', dashed: true, thin: true });
         g.curve((x) => 1 / Math.cos(x), { tone: 'blue' });
+        g.point([0, 1]);
+        g.text([0.26, 1.58], 1, { tone: 'muted' });
       }
     ),
     graph(
       {
         x: [-1.6, 1.6],
-        y: [-1.9, 1.9],
+        y: [-2.2, 2.2],
         height: 170,
         grid: false,
         xTicks: [-1, 1],
@@ -35,8 +37,8 @@ export default {
         g.parametric((angle) => [Math.sin(angle), angle], [-QUARTER_TURN, QUARTER_TURN], {
           tone: 'blue',
         });
-        g.point([1, QUARTER_TURN], { label: tex`(1, \pi/2)`, side: 'left' });
-        g.point([-1, -QUARTER_TURN], { label: tex`(-1, -\pi/2)`, side: 'right' });
+        g.point([1, QUARTER_TURN], { label: tex`(1, \pi/2)`, side: 'above' });
+        g.point([-1, -QUARTER_TURN], { label: tex`(-1, -\pi/2)`, side: 'below' });
       }
     )
   ),
