@@ -20,8 +20,8 @@ export default {
     }),
     shape({ height: 180, title: 'Net of the cylinder' }, (s) => {
       s.polygon([pt(0, 0), pt(around, 0), pt(around, h), pt(0, h)], { fill: 'amber' });
-      s.sideLabel([around, 0], [around, h], 'h', { tone: 'red', side: 'right' });
-      s.dimension([0, h / 2], [around, h / 2], tex`2\pi r`, { tone: 'red', offset: 0 });
+      s.dimension([around, 0], [around, h], 'h', { tone: 'red' });
+      s.dimension([0, h], [around, h], tex`2\pi r`, { tone: 'red' });
       for (const y of [-r, h + r]) {
         s.circle([1.5, y], r, { fill: 'blue' });
         s.segment([1.5, y], [1.5 + r, y], { ...measure, label: 'r', side: 'above' });
