@@ -1,12 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
 import { useLoaded, type Loading } from './useLoaded';
 
 /** Reads again on coming back to the screen, so a list shows what was saved meanwhile. */
 export function useLoadedOnFocus<Value>(load: () => Promise<Value>): Loading<Value> {
-  const navigation = useNavigation();
   const loading = useLoaded(load);
-  useEffect(() => navigation.addListener('focus', loading.reload), [navigation, loading.reload]);
+  const { reload } = loading;
+  const hasBeenAway = useRef(!useNavigation().isFocused());
+  useFocusEffect(
+    useCallback(() => {
+      if (hasBeenAway.current) reload();
+      hasBeenAway.current = true;
+    }, [reload])
+  );
   return loading;
 }

@@ -26,6 +26,13 @@ function useRowLimit() {
   return { limit, showMore: () => setLimit(limit + MORE_ROWS) };
 }
 
+/** Reads one row more than is shown, which tells the list whether to offer more. */
+function useStoredRows<Item>(list: (limit: number) => Promise<Item[]>) {
+  const rowLimit = useRowLimit();
+  const load = useCallback(() => list(rowLimit.limit + 1), [list, rowLimit.limit]);
+  return { rowLimit, loading: useLoadedOnFocus(load) };
+}
+
 interface RowsProps<Item> extends ReturnType<typeof useRowLimit> {
   items: Item[];
   noun: string;
@@ -79,11 +86,11 @@ export function FavouritesSection() {
 
 export function NotesSection() {
   const navigation = useNavigation();
-  const rowLimit = useRowLimit();
+  const { rowLimit, loading } = useStoredRows(listNotePreviews);
   return (
     <>
       <SectionHeading icon={NotebookPen} title="Notes" />
-      <Awaited loading={useLoadedOnFocus(listNotePreviews)}>
+      <Awaited loading={loading}>
         {(notes) => (
           <Rows
             items={notes}
@@ -107,13 +114,11 @@ export function NotesSection() {
 }
 
 export function HistorySection() {
-  const rowLimit = useRowLimit();
-  // One more than is shown tells the list whether to offer more.
-  const load = useCallback(() => listAttempts(rowLimit.limit + 1), [rowLimit.limit]);
+  const { rowLimit, loading } = useStoredRows(listAttempts);
   return (
     <>
       <SectionHeading icon={ListChecks} title="Quiz history" />
-      <Awaited loading={useLoadedOnFocus(load)}>
+      <Awaited loading={loading}>
         {(attempts) => (
           <Rows
             items={attempts}

@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-
+import { formatDay } from '@/services/text/formatDay';
 import type { Entitlement, EntitlementState, Period, Plan } from '@/types/billing';
 
 const PLAN_NAMES: Record<Period['unit'], string> = {
@@ -10,7 +9,7 @@ const PLAN_NAMES: Record<Period['unit'], string> = {
 };
 
 export function describeEntitlement({ state, expiresAt }: Entitlement) {
-  const dated = (lead: string) => (expiresAt ? `${lead} ${format(expiresAt, 'd MMMM yyyy')}` : '');
+  const dated = (lead: string) => (expiresAt ? `${lead} ${formatDay(expiresAt)}` : '');
   const messages: Record<EntitlementState, string> = {
     none: 'Free',
     trial: `Trial${dated(' until')}`,

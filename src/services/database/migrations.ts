@@ -20,6 +20,8 @@ const STEPS = [
      DELETE FROM calc_history
      WHERE rowid NOT IN (SELECT rowid FROM calc_history ORDER BY rowid DESC LIMIT 20);
    END;`,
+  // The time is stored after the text, so sorting without this reads every note whole.
+  'CREATE INDEX notes_by_last_edit ON notes (updated_at);',
 ];
 
 /** Each step commits together with its version number, so a killed app repeats it whole. */

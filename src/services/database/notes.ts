@@ -29,12 +29,13 @@ export async function saveNote(topicId: string, topicTitle: string, text: string
 }
 
 /** Most recently edited first. */
-export async function listNotePreviews(): Promise<NotePreview[]> {
+export async function listNotePreviews(limit: number): Promise<NotePreview[]> {
   const rows = await withUserData((database) =>
     database.getAllAsync<{ topicId: string; topicTitle: string; opening: string }>(
       `SELECT topic_id AS topicId, topic_title AS topicTitle,
        substr(ltrim(text, char(9, 10, 13, 32, 160)), 1, ${PREVIEW_LENGTH}) AS opening
-       FROM notes ORDER BY updated_at DESC`
+       FROM notes ORDER BY updated_at DESC LIMIT ?`,
+      [limit]
     )
   );
   return rows.map(({ opening, ...note }) => ({
