@@ -19,6 +19,12 @@
       #root {
         display: flex;
       }
+      /* Lines are fitted to the window's width, so scroll bars take none of it, as on a phone. */
+      @media (max-width: 740px) {
+        * {
+          scrollbar-width: none;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #1a1a2e;

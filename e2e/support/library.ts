@@ -12,7 +12,7 @@ export async function setTextScale(page: Page, textScale: number) {
   );
 }
 
-/** Formulas and figures that are cut off or leave the screen without a way to scroll to them. */
+/** What is cut off, leaves the screen with no way to scroll to it, or misses its predicted line. */
 function findOverflow() {
   const faults: string[] = [];
   const scrollsSideways = (element: Element | null) => {
@@ -43,6 +43,12 @@ function findOverflow() {
       ink.bottom - box.bottom
     );
     if (spill > 0.5) faults.push(`clipped: ${name}`);
+  }
+  for (const phrase of document.querySelectorAll<HTMLElement>(
+    '[role=group] > [dir][aria-hidden]'
+  )) {
+    const wraps = phrase.offsetHeight > 1.5 * parseFloat(getComputedStyle(phrase).lineHeight);
+    if (wraps && phrase.textContent!.includes(' ')) faults.push(`too wide: ${phrase.textContent}`);
   }
   const rawLatex = document.body.innerText.match(/\\[a-z]{2,}|\$|\*\*/i);
   return rawLatex ? [...faults, `raw marks: ${rawLatex[0]}`] : faults;

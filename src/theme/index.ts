@@ -1,2 +1,9 @@
-export { buildTheme, CurrentTheme, measureText, themedStyles, useCurrentTheme } from './theme';
+export {
+  buildTheme,
+  CurrentTheme,
+  measureText,
+  themedStyles,
+  useCurrentTheme,
+  type TextMetrics,
+} from './theme';
 export { FONT, RADIUS, SIZE, SPACE, type TextVariant } from './tokens';

@@ -1,35 +1,35 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View, type TextStyle, type ViewProps } from 'react-native';
+import { StyleSheet, Text, View, type ViewProps } from 'react-native';
 
 import { useColumnWidth } from '@/components/shared';
+import { widthOfText } from '@/services/text/letterWidths';
 import type { Run } from '@/services/text/runs';
-import { splitIntoWords, type Word } from '@/services/text/words';
-import { FONT } from '@/theme';
+import { joinIntoPhrases, splitIntoWords, type Word } from '@/services/text/words';
+import { FONT, type TextMetrics } from '@/theme';
 
 import { FormulaBlock } from './DisplayFormula';
 import { boxOf, FormulaInk } from './FormulaInk';
 import { drawFormula, MATHS_SCALE, useFormulaSource } from './FormulaScope';
+import { FORMULA_MARGIN, widthOfRuns } from './measure';
 import { speakRuns } from './speech';
 import { TopicLink } from './TopicLink';
 
-/** Widths in ems of Lexend: a space, and an upper estimate for a letter. */
-const SPACE_WIDTH = 0.3;
-export const LETTER_WIDTH = 0.62;
-
 interface Props extends Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   runs: Run[];
-  textStyle: TextStyle & { fontSize: number; color: string };
+  textStyle: TextMetrics & { color: string };
   centred?: boolean;
 }
 
 /**
- * A paragraph with maths in it, as a wrapping row of words on a shared baseline. A view nested in
+ * A paragraph with maths in it, as a wrapping row of phrases on a shared baseline. A view nested in
  * `Text` sits wrongly on phones; this one layout is the same there as in a browser.
  */
 export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) {
   const source = useFormulaSource();
   const room = useColumnWidth();
-  const { fontSize, color } = textStyle;
+  const { fontFamily, fontSize, color } = textStyle;
+  const space = widthOfText(' ', fontFamily, fontSize);
+  const widthOf = (parts: Run[]) => widthOfRuns(parts, textStyle, source) + space;
   const boldStyle = { ...textStyle, fontFamily: FONT.semibold };
 
   const renderFormula = (latex: string, maxWidth: number, key: number): ReactNode[] => {
@@ -47,7 +47,7 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
         height: ascent,
         marginTop: 2,
         marginBottom: depth + 2,
-        marginHorizontal: 0.5,
+        marginHorizontal: FORMULA_MARGIN,
       };
       return (
         <View key={`${key}.${index}`} testID="formula" {...name} style={box}>
@@ -57,16 +57,14 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
     });
   };
 
-  const renderWord = ({ runs: parts, spaceAfter }: Word, key: number) => {
-    const letters = parts.reduce(
-      (sum, run) => sum + (run.type === 'maths' ? 0 : run.text.length),
-      0
-    );
-    const maxWidth = room - 2 - (letters * LETTER_WIDTH + SPACE_WIDTH) * fontSize;
+  const renderPhrase = ({ runs: parts, spaceAfter }: Word, key: number) => {
     const endsInText = parts.at(-1)?.type === 'text';
     const children = parts.flatMap((run, index) => {
       const partKey = parts.length === 1 ? key : index;
-      if (run.type === 'maths') return renderFormula(run.latex, maxWidth, partKey);
+      if (run.type === 'maths') {
+        const beside = widthOf(parts.filter(({ type }) => type !== 'maths'));
+        return renderFormula(run.latex, room - 2 - beside, partKey);
+      }
       if (run.type === 'link') return <TopicLink key={partKey} {...run} style={textStyle} />;
       return (
         <Text
@@ -80,7 +78,7 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
       );
     });
     if (parts.length === 1 && endsInText) return children[0];
-    const gap = { marginRight: spaceAfter && !endsInText ? SPACE_WIDTH * fontSize : 0 };
+    const gap = { marginRight: spaceAfter && !endsInText ? space : 0 };
     return (
       <View key={key} style={[styles.row, styles.word, gap]}>
         {children}
@@ -88,6 +86,7 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
     );
   };
 
+  const phrases = joinIntoPhrases(splitIntoWords(runs), (word) => widthOf(word.runs), room);
   return (
     <View
       role="group"
@@ -96,7 +95,7 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
       aria-label={speakRuns(runs, source.formulas)}
       style={[styles.row, centred && styles.centred]}
     >
-      {splitIntoWords(runs).map(renderWord)}
+      {phrases.map(renderPhrase)}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 export { DisplayFormula } from './DisplayFormula';
-export { drawFormula, FormulaScope, MATHS_SCALE, useFormulaSource } from './FormulaScope';
-export { LETTER_WIDTH } from './MathsParagraph';
+export { drawFormula, FormulaScope, useFormulaSource } from './FormulaScope';
+export { widthOfRuns } from './measure';
 export { RichText } from './RichText';
 export { Sideways } from './Sideways';
 export { speakText } from './speech';

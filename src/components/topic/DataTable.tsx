@@ -1,46 +1,37 @@
 import { View } from 'react-native';
 
-import {
-  drawFormula,
-  LETTER_WIDTH,
-  MATHS_SCALE,
-  RichText,
-  Sideways,
-  useFormulaSource,
-} from '@/components/formula';
+import { RichText, Sideways, useFormulaSource, widthOfRuns } from '@/components/formula';
 import { ColumnWidth, useColumnWidth } from '@/components/shared';
 import { shareColumns, type WidthRange } from '@/services/text/columns';
 import { parseRuns, type Run } from '@/services/text/runs';
 import { splitIntoWords } from '@/services/text/words';
-import { RADIUS, SPACE, themedStyles, useCurrentTheme } from '@/theme';
+import { RADIUS, SPACE, themedStyles, useCurrentTheme, type TextMetrics } from '@/theme';
 
 const PADDING = SPACE.sm;
 /** A formula in a cell breaks into lines only if it is wider than this, in ems. */
 const WIDEST_UNBROKEN = 9;
 
+const variantOfRow = (index: number) => (index === 0 ? 'label' : 'small');
+
 /** The first row is the header. Columns are sized by what they hold. */
 export function DataTable({ rows }: { rows: string[][] }) {
   const styles = useStyles();
   const source = useFormulaSource();
-  const { fontSize } = useCurrentTheme().text.small;
+  const { text } = useCurrentTheme();
   const room = useColumnWidth() - 2;
 
-  const runWidth = (run: Run, maxWidth: number) => {
-    if (run.type !== 'maths') return run.text.length * LETTER_WIDTH * fontSize;
-    const { lines, scale } = drawFormula(source, { ...run, em: fontSize * MATHS_SCALE, maxWidth });
-    return Math.max(...lines.map((line) => line.width)) * scale + fontSize / 2;
-  };
-  const widthOf = (runs: Run[], maxWidth: number) =>
-    runs.reduce((sum, run) => sum + runWidth(run, maxWidth), 2 * PADDING + 2);
-  const rangeOf = (cell: string): WidthRange => {
+  const rangeOf = (cell: string, metrics: TextMetrics): WidthRange => {
+    // Half an em leaves room for the space after a word.
+    const widthOf = (runs: Run[], maxWidth?: number) =>
+      widthOfRuns(runs, metrics, source, maxWidth) + metrics.fontSize / 2 + 2 * PADDING + 2;
     const runs = parseRuns(cell);
     const words = splitIntoWords(runs).map((word) =>
-      widthOf(word.runs, WIDEST_UNBROKEN * fontSize)
+      widthOf(word.runs, WIDEST_UNBROKEN * metrics.fontSize)
     );
-    return { least: Math.max(2 * PADDING, ...words), most: widthOf(runs, Infinity) };
+    return { least: Math.max(2 * PADDING, ...words), most: widthOf(runs) };
   };
   const { widths, fits } = shareColumns(
-    rows.map((row) => row.map(rangeOf)),
+    rows.map((row, index) => row.map((cell) => rangeOf(cell, text[variantOfRow(index)]))),
     room
   );
 
@@ -59,7 +50,7 @@ export function DataTable({ rows }: { rows: string[][] }) {
               style={[styles.cell, { width }]}
             >
               <ColumnWidth value={width - 2 * PADDING}>
-                <RichText text={row[column] ?? ''} variant={rowIndex === 0 ? 'label' : 'small'} />
+                <RichText text={row[column] ?? ''} variant={variantOfRow(rowIndex)} />
               </ColumnWidth>
             </View>
           ))}

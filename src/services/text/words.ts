@@ -26,3 +26,34 @@ export function splitIntoWords(runs: Run[]): Word[] {
   }
   return words;
 }
+
+function plainText({ runs }: Word) {
+  const [run] = runs;
+  return runs.length === 1 && run?.type === 'text' ? run : undefined;
+}
+
+/**
+ * Joins plain words that will share a line, since each word left apart costs a view. `widthOf`
+ * includes the space after a word. It may overstate: the row then only wraps a little early.
+ */
+export function joinIntoPhrases(
+  words: Word[],
+  widthOf: (word: Word) => number,
+  room: number
+): Word[] {
+  const phrases: Word[] = [];
+  let used = 0;
+  for (const word of words) {
+    const width = widthOf(word);
+    const fits = used + width <= room;
+    used = fits ? used + width : width;
+    const last = phrases.at(-1);
+    const before = last && plainText(last);
+    const run = plainText(word);
+    if (fits && run && before?.bold === run.bold) {
+      const text = `${before.text} ${run.text}`;
+      phrases[phrases.length - 1] = { ...word, runs: [{ ...run, text }] };
+    } else phrases.push(word);
+  }
+  return phrases;
+}

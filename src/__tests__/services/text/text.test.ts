@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { shareColumns } from '@/services/text/columns';
 import { countCharacters } from '@/services/text/countCharacters';
 import { parsePassage, parseRuns } from '@/services/text/runs';
-import { splitIntoWords } from '@/services/text/words';
+import { joinIntoPhrases, splitIntoWords } from '@/services/text/words';
 
 const SEEDED = { seed: 7, numRuns: 200 };
 
@@ -26,6 +26,44 @@ it('keeps punctuation in the same word as its formula', () => {
   const words = splitIntoWords(parseRuns('the ($x$-axis), so $y$.'));
   const shown = words.map(({ runs }) => runs.map((run) => run.text ?? run.latex).join('|'));
   expect(shown).toEqual(['the', '(|x|-axis),', 'so', 'y|.']);
+});
+
+const spell = ({ runs }) => runs.map((run) => run.text ?? run.latex).join('');
+const lettersAndSpace = (word) => spell(word).length + 1;
+
+it('joins plain words up to the end of a line, a formula or a change of weight', () => {
+  const words = splitIntoWords(parseRuns('one two three four $x$, so **very bold** end'));
+  expect(joinIntoPhrases(words, lettersAndSpace, 14).map(spell)).toEqual([
+    'one two three',
+    'four',
+    'x,',
+    'so',
+    'very bold',
+    'end',
+  ]);
+});
+
+it('joins phrases that keep every word and wrap on the same lines as the words', () => {
+  const linesOf = (items, room) =>
+    items.reduce((lines, item) => {
+      const joined = `${lines.at(-1)} ${spell(item)}`;
+      return lines.length > 0 && joined.length < room
+        ? [...lines.slice(0, -1), joined]
+        : [...lines, spell(item)];
+    }, []);
+  const token = fc.constantFrom('a', 'the', 'hypotenuse', '$x+1$', '($y$),', '**so**', '[b c](d)');
+  fc.assert(
+    fc.property(
+      fc.array(token, { size: 'medium' }),
+      fc.integer({ min: 5, max: 60 }),
+      (tokens, room) => {
+        const words = splitIntoWords(parseRuns(tokens.join(' ')));
+        const phrases = joinIntoPhrases(words, lettersAndSpace, room);
+        expect(linesOf(phrases, room)).toEqual(linesOf(words, room));
+      }
+    ),
+    SEEDED
+  );
 });
 
 it.each([
