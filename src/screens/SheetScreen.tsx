@@ -91,7 +91,7 @@ export function SheetScreen({ route, navigation }: RouteProps<'Sheet'>) {
             data={cards}
             extraData={covered}
             initialNumToRender={4}
-            maxToRenderPerBatch={2}
+            maxToRenderPerBatch={6}
             windowSize={9}
             ListFooterComponent={<View style={{ paddingTop: SPACE.md }}>{ending}</View>}
             renderItem={({ item: { topic, item, first } }) => (

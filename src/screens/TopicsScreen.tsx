@@ -1,52 +1,66 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Sigma from 'lucide-react-native/icons/sigma';
-import { useState } from 'react';
-import { SectionList, View } from 'react-native';
+import { memo, useState } from 'react';
+import { View, type ListRenderItemInfo } from 'react-native';
 
-import {
-  Button,
-  IconButton,
-  RowGap,
-  Screen,
-  Segmented,
-  ThemedText,
-  useColumnStyle,
-} from '@/components/shared';
+import { Button, ColumnList, IconButton, Screen, Segmented, ThemedText } from '@/components/shared';
 import { TopicRow, TopicShortcut } from '@/components/topic';
 import { findListing, TOPICS_BY_CATEGORY } from '@/services/content';
 import { useStore } from '@/store';
-import { SPACE, themedStyles } from '@/theme';
-import { CATEGORIES, CATEGORY_SLUGS, type Category } from '@/types/topic';
+import { themedStyles } from '@/theme';
+import { CATEGORIES, CATEGORY_SLUGS, type Category, type TopicListing } from '@/types/topic';
 
 const CHOICES = [
   { value: null, label: 'All' },
   ...CATEGORIES.map((category) => ({ value: category, label: category })),
 ];
 
+type Row = Category | TopicListing;
+
+const isHeading = (row: Row) => typeof row === 'string';
+const keyOf = (row: Row) => (isHeading(row) ? row : row.id);
+
+function useOpenSheet() {
+  const navigation = useNavigation();
+  return (category: Category | null) =>
+    navigation.navigate('Sheet', category ? { of: CATEGORY_SLUGS[category] } : undefined);
+}
+
 function ContinueReading() {
-  const styles = useStyles();
   const topic = useStore((state) => findListing(state.visits[0]?.topicId ?? ''));
-  if (!topic) return null;
+  return topic && <TopicShortcut topic={topic} reason="Continue reading" icon={BookOpen} />;
+}
+
+const CategoryHeading = memo(function CategoryHeading({ category }: { category: Category }) {
+  const styles = useStyles();
+  const openSheet = useOpenSheet();
   return (
-    <View style={styles.resume}>
-      <TopicShortcut topic={topic} reason="Continue reading" icon={BookOpen} />
+    <View style={styles.heading}>
+      <ThemedText variant="heading" level={2} maxScale={1.5} style={styles.name}>
+        {category}
+      </ThemedText>
+      <IconButton
+        label={`Formula sheet: ${category}`}
+        shape={Sigma}
+        size={20}
+        onPress={() => openSheet(category)}
+      />
     </View>
   );
+});
+
+function renderRow({ item }: ListRenderItemInfo<Row>) {
+  return isHeading(item) ? <CategoryHeading category={item} /> : <TopicRow topic={item} />;
 }
 
 export function TopicsScreen() {
-  const styles = useStyles();
-  const column = useColumnStyle();
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const [chosen, setChosen] = useState<Category | null>(null);
-  const sections = (chosen ? [chosen] : CATEGORIES).map((category) => ({
-    key: category,
-    data: TOPICS_BY_CATEGORY[category],
-  }));
-  const openSheet = (category: Category | null) =>
-    navigation.navigate('Sheet', category ? { of: CATEGORY_SLUGS[category] } : undefined);
-
+  const rows = (chosen ? [chosen] : CATEGORIES).flatMap((category): Row[] => [
+    category,
+    ...TOPICS_BY_CATEGORY[category],
+  ]);
   return (
     <Screen
       tab
@@ -65,43 +79,22 @@ export function TopicsScreen() {
         <Segmented scrolls label="Category" options={CHOICES} value={chosen} onChange={setChosen} />
       }
     >
-      <SectionList
+      <ColumnList
         key={chosen}
-        sections={sections}
-        stickySectionHeadersEnabled
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
         initialNumToRender={12}
-        style={styles.list}
-        contentContainerStyle={[column, styles.content]}
-        ListHeaderComponent={chosen ? null : ContinueReading}
-        ItemSeparatorComponent={RowGap}
-        renderItem={({ item }) => <TopicRow topic={item} />}
-        renderSectionHeader={({ section }) => (
-          <View style={styles.heading}>
-            <ThemedText variant="heading" level={2} maxScale={1.5} style={styles.name}>
-              {section.key}
-            </ThemedText>
-            <IconButton
-              label={`Formula sheet: ${section.key}`}
-              shape={Sigma}
-              size={20}
-              onPress={() => openSheet(section.key)}
-            />
-          </View>
-        )}
+        maxToRenderPerBatch={16}
+        ListHeaderComponent={<View>{!chosen && <ContinueReading />}</View>}
+        // The list's header counts as row 0.
+        stickyHeaderIndices={rows.flatMap((row, index) => (isHeading(row) ? index + 1 : []))}
       />
     </Screen>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  list: { marginTop: SPACE.sm },
-  content: { paddingBottom: SPACE.lg },
-  resume: { paddingTop: SPACE.xs },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: SPACE.xs,
-    backgroundColor: colors.page,
-  },
+  heading: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.page },
   name: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, Platform, StyleSheet, type FlatListProps } from 'react-native';
 
 import { SPACE } from '@/theme';
 
@@ -9,20 +9,15 @@ export function ColumnList<Item>(props: FlatListProps<Item>) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={[useColumnStyle(), styles.content]}
-      ItemSeparatorComponent={RowGap}
       style={styles.list}
       {...props}
     />
   );
 }
 
-export function RowGap() {
-  return <View style={styles.gap} />;
-}
-
 const styles = StyleSheet.create({
   list: { marginTop: SPACE.sm },
-  content: { paddingBottom: SPACE.lg },
-  gap: { height: SPACE.sm },
+  content: { gap: SPACE.sm, paddingBottom: SPACE.lg },
 });

@@ -2,7 +2,7 @@ export { Awaited } from './Awaited';
 export { Button } from './Button';
 export { Card } from './Card';
 export { ColumnWidth, Narrower, useColumnWidth } from './columnWidth';
-export { ColumnList, RowGap } from './ColumnList';
+export { ColumnList } from './ColumnList';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
