@@ -104,3 +104,13 @@ test('the app asks the network for nothing but its own files', async ({
   expect(requested.length).toBeGreaterThan(0);
   expect(requested.filter((url) => !url.startsWith(`${baseURL}/`))).toEqual([]);
 });
+
+test('the section bar shows when it hides sections, and leads to them', async ({ page }) => {
+  await page.goto('/topic/pythagorean-theorem');
+  const quiz = page.getByRole('tab', { name: 'Quiz' });
+  await expect(quiz).toBeAttached();
+  await expect(quiz).not.toBeInViewport();
+  await page.getByTestId('more-sections').click();
+  await expect(quiz).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('more-sections')).toHaveCount(0);
+});

@@ -1,7 +1,9 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
-import { ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
 
-import { Icon, Tappable, ThemedText, useRevealSelected } from '@/components/shared';
+import { Icon, Tappable, ThemedText, useColumnWidth, useRevealSelected } from '@/components/shared';
 import { SIZE, SPACE, themedStyles } from '@/theme';
 import type { TopicSection } from '@/types/routes';
 
@@ -23,45 +25,73 @@ interface Props {
 export function SectionBar({ sections, current, onChange }: Props) {
   const styles = useStyles();
   const { scrollerRef, trackOption } = useRevealSelected(current);
+  const barWidth = useColumnWidth() + 2 * SPACE.md;
+  const [tabsWidth, setTabsWidth] = useState(0);
+  const [offset, setOffset] = useState(0);
   return (
-    <ScrollView
-      ref={scrollerRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-    >
-      <View role="tablist" aria-label="Sections" style={styles.tabs}>
-        {sections.map(({ section, locked }) => (
-          <Tappable
-            key={section}
-            role="tab"
-            aria-selected={section === current}
-            aria-label={locked ? `${SECTION_NAMES[section]}, locked` : undefined}
-            onPress={() => onChange(section)}
-            onLayout={trackOption(section)}
-            style={[styles.tab, section === current && styles.current]}
-          >
-            <ThemedText
-              variant="label"
-              tone={section === current ? 'accent' : 'secondary'}
-              maxScale={1.5}
+    <View style={styles.bar}>
+      <ScrollView
+        ref={scrollerRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={setTabsWidth}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={100}
+      >
+        <View role="tablist" aria-label="Sections" style={styles.tabs}>
+          {sections.map(({ section, locked }) => (
+            <Tappable
+              key={section}
+              role="tab"
+              aria-selected={section === current}
+              aria-label={locked ? `${SECTION_NAMES[section]}, locked` : undefined}
+              onPress={() => onChange(section)}
+              onLayout={trackOption(section)}
+              style={[styles.tab, section === current && styles.current]}
             >
-              {SECTION_NAMES[section]}
-            </ThemedText>
-            {locked && <Icon shape={Lock} tone="muted" size={14} />}
-          </Tappable>
-        ))}
-      </View>
-    </ScrollView>
+              <ThemedText
+                variant="label"
+                tone={section === current ? 'accent' : 'secondary'}
+                maxScale={1.5}
+              >
+                {SECTION_NAMES[section]}
+              </ThemedText>
+              {locked && <Icon shape={Lock} tone="muted" size={14} />}
+            </Tappable>
+          ))}
+        </View>
+      </ScrollView>
+      {/* The bar can end between two tabs, and would look complete. Keyboards need no such hint. */}
+      {tabsWidth - offset - barWidth > SPACE.md && (
+        <Pressable
+          testID="more-sections"
+          aria-hidden
+          tabIndex={-1}
+          hitSlop={{ left: SPACE.md }}
+          onPress={() => scrollerRef.current?.scrollToEnd()}
+          style={styles.more}
+        >
+          <Icon shape={ChevronRight} tone="muted" />
+        </Pressable>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: {
-    flexGrow: 0,
     marginHorizontal: -SPACE.md,
     borderBottomWidth: SIZE.border,
     borderColor: colors.border,
+  },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    backgroundColor: colors.page,
   },
   tabs: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
   tab: {
