@@ -1,33 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Mail from 'lucide-react-native/icons/mail';
-import { View } from 'react-native';
+import { useDeferredValue } from 'react';
 
-import { ListCard, Screen, SectionHeading } from '@/components/shared';
-import { SPACE } from '@/theme';
+import { Screen } from '@/components/shared';
+import { useStoredRows } from '@/hooks/useStoredRows';
+import { listAttempts } from '@/services/database/attempts';
+import { listNotePreviews } from '@/services/database/notes';
 
 import { AppearanceSection } from './me/AppearanceSection';
 import { ProSection } from './me/ProSection';
 import { FavouritesSection, HistorySection, NotesSection } from './me/SavedSections';
 
 export function MeScreen() {
-  const navigation = useNavigation();
+  const notes = useStoredRows(listNotePreviews);
+  const attempts = useStoredRows(listAttempts);
+  // What lies below the lists waits for them, so it neither delays them nor jumps under a thumb.
+  const listsShown = useDeferredValue(notes.isSettled && attempts.isSettled);
   return (
     <Screen tab title="Me">
       <FavouritesSection />
-      <NotesSection />
-      <HistorySection />
-      <SectionHeading icon={LifeBuoy} title="Pro and help" />
-      <View style={{ gap: SPACE.sm }}>
-        <ProSection />
-        <ListCard
-          icon={Mail}
-          title="Contact us"
-          detail="Questions, problems and feedback"
-          onPress={() => navigation.navigate('Feedback')}
-        />
-      </View>
-      <AppearanceSection />
+      <NotesSection {...notes} />
+      <HistorySection {...attempts} />
+      {listsShown && <ProSection />}
+      {listsShown && <AppearanceSection />}
     </Screen>
   );
 }

@@ -22,4 +22,5 @@ export async function expectSavedDataWhole() {
   expect(screen.getByRole('button', { name: /^Slide rules, This topic/ })).toBeVisible();
   expect(screen.getByRole('button', { name: /^Remove from favourites: Conic/ })).toBeVisible();
   expect(await screen.findByText(/^80% · Ready · 8 of 10 · [56] January 2027/)).toBeVisible();
+  await screen.findByRole('heading', { name: 'Appearance' });
 }

@@ -3,35 +3,18 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Star from 'lucide-react-native/icons/star';
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { READINESS_WORDS } from '@/components/quiz';
 import { Awaited, Button, Card, ListCard, SectionHeading, ThemedText } from '@/components/shared';
 import { TopicRow } from '@/components/topic';
-import { useLoadedOnFocus } from '@/hooks/useLoadedOnFocus';
+import { useRowLimit, type StoredRows } from '@/hooks/useStoredRows';
 import { findListing, findListings } from '@/services/content';
-import { listAttempts } from '@/services/database/attempts';
-import { listNotePreviews } from '@/services/database/notes';
 import { formatDay } from '@/services/text/formatDay';
 import { useStore } from '@/store';
 import { SPACE } from '@/theme';
-
-/** Short lists keep Pro and Contact us within reach, however much has been saved. */
-const FIRST_ROWS = 5;
-const MORE_ROWS = 25;
-
-function useRowLimit() {
-  const [limit, setLimit] = useState(FIRST_ROWS);
-  return { limit, showMore: () => setLimit(limit + MORE_ROWS) };
-}
-
-/** Reads one row more than is shown, which tells the list whether to offer more. */
-function useStoredRows<Item>(list: (limit: number) => Promise<Item[]>) {
-  const rowLimit = useRowLimit();
-  const load = useCallback(() => list(rowLimit.limit + 1), [list, rowLimit.limit]);
-  return { rowLimit, loading: useLoadedOnFocus(load) };
-}
+import type { AttemptPreview, NotePreview } from '@/types/saved';
 
 interface RowsProps<Item> extends ReturnType<typeof useRowLimit> {
   items: Item[];
@@ -58,7 +41,7 @@ function Rows<Item>({ items, noun, whenEmpty, limit, showMore, children }: RowsP
   );
 }
 
-export function FavouritesSection() {
+export const FavouritesSection = memo(function FavouritesSection() {
   const navigation = useNavigation();
   const topics = findListings(useStore((state) => state.favouriteIds));
   return (
@@ -82,11 +65,10 @@ export function FavouritesSection() {
       )}
     </>
   );
-}
+});
 
-export function NotesSection() {
+export function NotesSection({ rowLimit, loading }: StoredRows<NotePreview>) {
   const navigation = useNavigation();
-  const { rowLimit, loading } = useStoredRows(listNotePreviews);
   return (
     <>
       <SectionHeading icon={NotebookPen} title="Notes" />
@@ -113,8 +95,7 @@ export function NotesSection() {
   );
 }
 
-export function HistorySection() {
-  const { rowLimit, loading } = useStoredRows(listAttempts);
+export function HistorySection({ rowLimit, loading }: StoredRows<AttemptPreview>) {
   return (
     <>
       <SectionHeading icon={ListChecks} title="Quiz history" />
