@@ -135,6 +135,17 @@ it('repeats a migration whole after being killed just before its commit', async 
   expect(await screen.findByText(/· Saved/)).toBeVisible();
 });
 
+it('upgrades format 1 whole after being killed part-way', async () => {
+  await restoreFormat1();
+  const stuck = sqliteDevice.hang({ matching: /COMMIT/ });
+  await launchApp();
+  await stuck;
+  sqliteDevice.kill();
+  expect(await query('user.db', 'PRAGMA user_version')).toEqual([{ user_version: 1 }]);
+  await expectSavedDataWhole();
+  expect(await query('user.db', 'PRAGMA user_version')).toEqual([{ user_version: 2 }]);
+});
+
 it('explains a database that will not open, and opens it whole on a retry', async () => {
   await restoreFormat1();
   void sqliteDevice.fail({ matching: /OPEN user/ }, 'unable to open database file');
@@ -165,6 +176,13 @@ it.each(['{"theme":', 'null', '[{"topicId":7}]'])(
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('An unsent message 😀');
   }
 );
+
+it('starts when the device cannot read a stored value at all', async () => {
+  await restoreFormat1();
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
+  await expectSavedDataWhole();
+  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+});
 
 it('offers a way back and a report when a screen crashes', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -19,11 +19,11 @@ export function storedValue<Value>(
   const key = `${name}.v1`;
   return {
     async load() {
-      const text = await AsyncStorage.getItem(key);
-      if (text === null) return fallback;
       try {
-        return schema.parse(JSON.parse(text));
+        const text = await AsyncStorage.getItem(key);
+        return text === null ? fallback : schema.parse(JSON.parse(text));
       } catch {
+        // A value that stays unreadable must not keep the student out of the app.
         return fallback;
       }
     },
