@@ -10,6 +10,18 @@ const FILLER = new Set(
   what whats when where which why will with work working would you your`.split(/\s+/)
 );
 
+const GREEK_NAMES: Record<string, string> = {
+  α: 'alpha',
+  β: 'beta',
+  δ: 'delta',
+  θ: 'theta',
+  λ: 'lambda',
+  μ: 'mu',
+  π: 'pi',
+  σ: 'sigma',
+  χ: 'chi',
+};
+
 /** Endings that turn a word into another form of itself, or into its US spelling. */
 const ENDINGS = [
   ['', 's', 'e', 'es', 'ed', 'ing', 'ion', 'ions'],
@@ -25,6 +37,7 @@ const MIN_STEM_LETTERS = 3;
 export function toWords(text: string): string[] {
   return (
     foldText(text)
+      .replace(/[α-ω]/g, (letter) => ` ${GREEK_NAMES[letter] ?? letter} `)
       .replace(/([iy])z/g, '$1s')
       .match(WORD) ?? []
   );

@@ -27,8 +27,13 @@ test.each([
   expect(misses.length > allowed ? misses : []).toEqual([]);
 });
 
-test('"pythagora" finds the Pythagorean theorem first', () => {
-  expect(searchTopics(index, 'pythagora')[0]).toBe('pythagorean-theorem');
+test.each([
+  ['pythagora', 'pythagorean-theorem'],
+  ['slope', 'straight-line-graphs'],
+  ['SOHCAHTOA', 'right-angled-trigonometry'],
+  ['how do i find the nth term', 'sequences'],
+])('"%s" finds %s first', (query, id) => {
+  expect(searchTopics(index, query)[0]).toBe(id);
 });
 
 test('every topic comes first for its own title', () => {

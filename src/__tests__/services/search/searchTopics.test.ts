@@ -48,6 +48,11 @@ describe('scores', () => {
     expect(search('vector')).toEqual(['title', 'card']);
   });
 
+  test('a Greek letter is the same word as its name', () => {
+    const search = searcher({ chi: { title: 'Chi tests' }, circle: { aliases: ['2πr'] } });
+    expect([search('χ test'), search('2 pi r')]).toEqual([['chi'], ['circle']]);
+  });
+
   test('an exact word in the body beats a typo in a title', () => {
     const search = searcher({ typo: { title: 'Vectors' }, exact: { body: 'A sector.' } });
     expect(search('sector')).toEqual(['exact', 'typo']);
