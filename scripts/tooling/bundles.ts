@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-const PHONE_LIMIT_MB = 10;
+export const PHONE_LIMITS_MB = { whole: 10, code: 5 };
+export const PHONES = ['ios', 'android'];
 const TEST_STORE_MODULE = /services[\\/]billing[\\/]testStore/;
 
 /** The scripts, or with `maps` their source maps, that an export wrote for one platform. */
@@ -12,16 +13,27 @@ function exportedFiles(folder: string, platform: string, maps = false): string[]
   return names.map((name) => join(scripts, name));
 }
 
-/** The bundle's size in megabytes. Throws past the limit. */
-export function checkPhoneBundleSize(folder: string, platform: string): number {
+/** The bytes of content in a bundle: Hermes stores the documents' ASCII at a byte a character. */
+export function readContentSize(): number {
+  const rows = JSON.parse(readFileSync('assets/content/documents.json', 'utf8')) as string[][];
+  return rows.flat().reduce((sum, text) => sum + text.length, 0);
+}
+
+/** Megabytes of the whole bundle, and of all in it that is not content. */
+export function measurePhoneBundle(folder: string, platform: string, contentSize: number) {
   const size = exportedFiles(folder, platform).reduce((sum, file) => sum + statSync(file).size, 0);
-  const megabytes = size / 1e6;
-  if (megabytes > PHONE_LIMIT_MB) {
-    throw new Error(
-      `The ${platform} bundle is ${megabytes.toFixed(2)} MB; the limit is ${PHONE_LIMIT_MB} MB.`
-    );
+  return { whole: size / 1e6, code: (size - contentSize) / 1e6 };
+}
+
+/** Describes the bundle's size, or throws past a limit. */
+export function checkPhoneBundleSize(folder: string, platform: string, contentSize: number) {
+  const { whole, code } = measurePhoneBundle(folder, platform, contentSize);
+  const limits = PHONE_LIMITS_MB;
+  const size = `The ${platform} bundle is ${whole.toFixed(2)} MB, with ${code.toFixed(2)} MB of code`;
+  if (whole > limits.whole || code > limits.code) {
+    throw new Error(`${size}; the limits are ${limits.whole} MB and ${limits.code} MB.`);
   }
-  return megabytes;
+  return `${size}.`;
 }
 
 /** Reads the export's source maps, which list every module that went in. */

@@ -1,21 +1,13 @@
 /** `npm test [-- step…]`: every check, or the named ones. A failure does not hide later ones. */
-import { checkPhoneBundleSize, hasTestStore } from './bundles';
-import { exportApp, exportTestWebBuild, run } from './commands';
+import { checkPhoneBundleSize, hasTestStore, PHONES, readContentSize } from './bundles';
+import { exportRelease, exportTestWebBuild, run } from './commands';
 import { installChromium } from './installChromium';
 import { TEST_WEB_DIR } from './webServer';
 
-const RELEASE_DIR = '.cache/release';
-
 function checkReleaseBundles() {
-  // The Hermes compiler has no build for Linux on Arm.
-  const lacksCompiler = process.platform === 'linux' && process.arch !== 'x64';
-  if (lacksCompiler)
-    console.warn('No Hermes compiler here: sizes are of JavaScript, not bytecode.');
-  exportApp(`--platform all ${lacksCompiler ? '--no-bytecode' : ''}`, RELEASE_DIR, 'real');
-  for (const platform of ['ios', 'android']) {
-    console.log(`${platform}: ${checkPhoneBundleSize(RELEASE_DIR, platform).toFixed(2)} MB`);
-  }
-  const leak = ['ios', 'android', 'web'].find((platform) => hasTestStore(RELEASE_DIR, platform));
+  const folder = exportRelease();
+  for (const phone of PHONES) console.log(checkPhoneBundleSize(folder, phone, readContentSize()));
+  const leak = [...PHONES, 'web'].find((platform) => hasTestStore(folder, platform));
   if (leak) throw new Error(`The plain ${leak} build contains the test store.`);
 }
 

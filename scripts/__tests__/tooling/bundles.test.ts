@@ -18,9 +18,15 @@ describe('the checks on an export', () => {
   it('allow 10 MB of scripts, not counting source maps, and no more', () => {
     write('index.hbc', Buffer.alloc(10e6));
     write('index.hbc.map', '{}');
-    expect(checkPhoneBundleSize(folder, 'ios')).toBe(10);
+    expect(checkPhoneBundleSize(folder, 'ios', 6e6)).toContain('10.00 MB, with 4.00 MB of code');
     write('chunk.hbc', 'x');
-    expect(() => checkPhoneBundleSize(folder, 'ios')).toThrow('the limit is 10 MB');
+    expect(() => checkPhoneBundleSize(folder, 'ios', 6e6)).toThrow('the limits are 10 MB');
+  });
+
+  it('allow 5 MB of code beside the content, and no more', () => {
+    write('index.hbc', Buffer.alloc(7e6));
+    expect(checkPhoneBundleSize(folder, 'ios', 2e6)).toContain('5.00 MB of code');
+    expect(() => checkPhoneBundleSize(folder, 'ios', 2e6 - 1)).toThrow('and 5 MB');
   });
 
   it('find the test store in any chunk', () => {
@@ -31,7 +37,7 @@ describe('the checks on an export', () => {
   });
 
   it('fail when there is nothing to check', () => {
-    expect(() => checkPhoneBundleSize(folder, 'ios')).toThrow('has no bundle');
+    expect(() => checkPhoneBundleSize(folder, 'ios', 0)).toThrow('has no bundle');
     expect(() => hasTestStore(folder, 'ios')).toThrow('has no source map');
   });
 });
