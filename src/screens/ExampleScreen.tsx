@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { DisplayFormula, FormulaScope, RichText } from '@/components/formula';
 import { Awaited, Button, Card, Screen, ScrollingColumn, ThemedText } from '@/components/shared';
 import { ReportButton } from '@/components/topic';
 import { useLoaded } from '@/hooks/useLoaded';
 import { findListing, readPractice } from '@/services/content';
+import { SPACE } from '@/theme';
 import type { RouteProps } from '@/types/routes';
 
 import { NotFoundScreen } from './NotFoundScreen';
@@ -24,6 +25,11 @@ export function ExampleScreen({ route: { params } }: RouteProps<'Example'>) {
     followsStep.current = count === shown + 1;
     setShown(count);
   };
+  // A new step is read from its top, even if it is taller than the screen.
+  const followStep = ({ nativeEvent }: LayoutChangeEvent) => {
+    if (followsStep.current) scroller.current?.scrollTo({ y: nativeEvent.layout.y - SPACE.xl });
+    followsStep.current = false;
+  };
   return (
     <Screen
       title="Solved example"
@@ -40,16 +46,13 @@ export function ExampleScreen({ route: { params } }: RouteProps<'Example'>) {
       <Awaited loading={loading}>
         {(practice) => (
           <FormulaScope value={practice}>
-            <ScrollingColumn
-              ref={scroller}
-              onContentSizeChange={() => followsStep.current && scroller.current?.scrollToEnd()}
-            >
+            <ScrollingColumn ref={scroller}>
               <ThemedText variant="heading" level={2}>
                 {example?.title}
               </ThemedText>
               <RichText text={example?.problem ?? ''} />
               {steps.slice(0, shown).map(({ text, latex }, index) => (
-                <Card key={index} aria-live="polite">
+                <Card key={index} aria-live="polite" onLayout={followStep}>
                   <ThemedText variant="label" tone="accent" level={3}>
                     Step {index + 1} of {steps.length}
                   </ThemedText>

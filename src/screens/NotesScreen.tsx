@@ -16,13 +16,12 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { useNoteEditor } from '@/hooks/useNoteEditor';
 import { findListing } from '@/services/content';
 import { readNote } from '@/services/database/notes';
+import { formatCount } from '@/services/text/formatCount';
 import { SPACE } from '@/theme';
 import type { RouteProps } from '@/types/routes';
 import { NOTE_LIMIT } from '@/types/saved';
 
 import { NotFoundScreen } from './NotFoundScreen';
-
-const inFigures = (count: number) => count.toLocaleString('en-GB');
 
 function Editor({
   topicId,
@@ -56,7 +55,7 @@ function Editor({
   };
   const error =
     status === 'too long'
-      ? `Not saved: a note holds ${inFigures(NOTE_LIMIT)} characters. Cut ${inFigures(length - NOTE_LIMIT)} to save it.`
+      ? `Not saved: a note holds ${formatCount(NOTE_LIMIT)} characters. Cut ${formatCount(length - NOTE_LIMIT)} to save it.`
       : status === 'failed'
         ? 'Not saved: your device refused the change. Free some space and try again.'
         : null;
@@ -82,7 +81,7 @@ function Editor({
           value={note.text}
           onChangeText={note.change}
           error={error}
-          hint={`${inFigures(length)} / ${inFigures(NOTE_LIMIT)}${error ? '' : ` · ${saved}`}`}
+          hint={`${formatCount(length)} / ${formatCount(NOTE_LIMIT)}${error ? '' : ` · ${saved}`}`}
         />
       </View>
       <Dialog

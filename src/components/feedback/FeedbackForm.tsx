@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Field, ScrollingColumn, Segmented } from '@/components/shared';
 import {
   CATEGORY_LABELS,
-  formatCount,
   hasWords,
   MAX_MESSAGE_LENGTH,
   type MessageCheck,
 } from '@/services/feedback';
+import { formatCount } from '@/services/text/formatCount';
 import { SPACE } from '@/theme';
 import {
   feedbackCategorySchema,

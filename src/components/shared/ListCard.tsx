@@ -4,9 +4,12 @@ import { View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
 
+import { useColumnWidth } from './columnWidth';
 import { Icon, type IconShape } from './Icon';
 import { Tappable } from './Tappable';
-import { ThemedText } from './ThemedText';
+import { scaleThatFits, ThemedText } from './ThemedText';
+
+const GAP = 12;
 
 interface Props {
   title: string;
@@ -22,6 +25,9 @@ interface Props {
 
 export function ListCard({ title, detail, onPress, icon, stripe, locked, action, testID }: Props) {
   const styles = useStyles();
+  const marks = [icon, locked].filter(Boolean).length * (SIZE.largeIcon + GAP);
+  const edges = SIZE.stripe + GAP + (action ? SIZE.touch : SPACE.md) + 2 * SIZE.border;
+  const titleScale = scaleThatFits(title, 'strong', useColumnWidth() - marks - edges);
   return (
     <View testID={testID} style={styles.card}>
       {stripe && <View style={[styles.stripe, { backgroundColor: stripe }]} />}
@@ -32,9 +38,11 @@ export function ListCard({ title, detail, onPress, icon, stripe, locked, action,
       >
         {icon && <Icon shape={icon} size={SIZE.largeIcon} />}
         <View style={styles.words}>
-          <ThemedText variant="strong">{title}</ThemedText>
+          <ThemedText variant="strong" maxScale={titleScale}>
+            {title}
+          </ThemedText>
           {!!detail && (
-            <ThemedText variant="small" tone="muted" numberOfLines={3}>
+            <ThemedText variant="small" tone="muted" maxScale={titleScale} numberOfLines={3}>
               {detail}
             </ThemedText>
           )}
@@ -62,9 +70,9 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: SIZE.header,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: GAP,
     paddingVertical: 10,
-    paddingLeft: 12,
+    paddingLeft: GAP,
     borderRadius: RADIUS.md,
     // The card clips, so the keyboard's focus ring is drawn inside it.
     outlineOffset: -2,

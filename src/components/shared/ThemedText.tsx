@@ -1,5 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
+import { widthOfText } from '@/services/text/letterWidths';
 import { measureText, useCurrentTheme, type TextVariant } from '@/theme';
 
 export type TextTone = 'text' | 'secondary' | 'muted' | 'accent' | 'onFill' | 'right' | 'wrong';
@@ -12,6 +13,13 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
   /** Limits growth where space is fixed, as in a bar or on a key. */
   maxScale?: number;
+}
+
+/** The largest text scale at which the longest word fits the room, and so is not split. */
+export function scaleThatFits(text: string, variant: TextVariant, room: number): number {
+  const { fontFamily, fontSize } = measureText(variant, 1);
+  const widths = text.split(/[ -]/).map((word) => widthOfText(word, fontFamily, fontSize));
+  return Math.max(1, room / Math.max(...widths));
 }
 
 /** All text. The theme has already applied the device's font scale, so React Native must not. */

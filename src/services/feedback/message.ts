@@ -1,4 +1,5 @@
 import { countCharacters } from '@/services/text/countCharacters';
+import { formatCount } from '@/services/text/formatCount';
 
 const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -9,9 +10,6 @@ export interface MessageCheck {
   /** Why the message cannot be sent, or null when it can. */
   error: string | null;
 }
-
-/** Groups thousands the British way, whatever the device's locale, to match the app's English. */
-export const formatCount = new Intl.NumberFormat('en-GB').format;
 
 const characters = (count: number) => `${formatCount(count)} character${count === 1 ? '' : 's'}`;
 

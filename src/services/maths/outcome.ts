@@ -7,7 +7,7 @@ const MESSAGES = {
   'too-small': 'The number is too close to zero to work with',
   'too-long': 'This is too long',
   precision: 'This needs more digits than the calculator can keep',
-  'not-a-number': 'Enter a number, such as −2, 1.5 or 3/4',
+  'not-a-number': 'Enter a number, such as 2, 1.5 or 3/4',
   ambiguous: 'This can be read in two ways',
   degree: 'The highest power of x must be 3 or less',
   'not-polynomial': 'Use a polynomial: x cannot be in a denominator, power, root or function',

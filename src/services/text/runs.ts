@@ -8,6 +8,7 @@ export type Run =
 export type Passage = ({ type: 'paragraph'; runs: Run[] } | { type: 'formula'; latex: string })[];
 
 const INLINE_MARK = /\$([^$]+)\$|\[([^\]$]+)\]\(([a-z0-9-]+)\)|\*\*/g;
+const SPACE_BEFORE_UNIT = /(^|\d) (?=(?:[mck]?m|k?g|ml|s|N|litres?)\b(?!['’-]))/g;
 const DISPLAY_FORMULA = /\$\$([^$]+)\$\$/;
 
 /** Reads `$maths$`, `**bold**` and `[a link](topic-id)`. Nothing needs escaping. */
@@ -17,7 +18,9 @@ export function parseRuns(source: string): Run[] {
   let bold = false;
   let start = 0;
   const addTextUpTo = (end: number) => {
-    if (end > start) runs.push({ type: 'text', text: line.slice(start, end), bold });
+    // A unit stays on the line of its number, which may be the formula before this run.
+    const text = line.slice(start, end).replace(SPACE_BEFORE_UNIT, '$1\u00A0');
+    if (text) runs.push({ type: 'text', text, bold });
   };
   for (const match of line.matchAll(INLINE_MARK)) {
     const [mark, latex, text, topicId] = match;

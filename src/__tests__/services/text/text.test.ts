@@ -28,6 +28,11 @@ it('keeps punctuation in the same word as its formula', () => {
   expect(shown).toEqual(['the', '(|x|-axis),', 'so', 'y|.']);
 });
 
+it('keeps a unit in the same word as its number', () => {
+  const words = splitIntoWords(parseRuns('24 cm, $5$ kg and 3 more sides'));
+  expect(words.map(spell)).toEqual(['24\u00A0cm,', '5\u00A0kg', 'and', '3', 'more', 'sides']);
+});
+
 const spell = ({ runs }) => runs.map((run) => run.text ?? run.latex).join('');
 const lettersAndSpace = (word) => spell(word).length + 1;
 
