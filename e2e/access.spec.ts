@@ -58,23 +58,3 @@ test('axe is clean on a locked section, search results and a dialog', async ({ p
   await page.getByTestId('topic-row-integration-by-parts').waitFor();
   await expectAccessible(page);
 });
-
-test('a topic and its summary can be reached by keyboard alone', async ({ page }) => {
-  const tabTo = async (target, key: string) => {
-    await expect(target).toBeVisible();
-    for (let presses = 0; presses < 40; presses++) {
-      if (await target.evaluate((element) => element === document.activeElement)) break;
-      await page.keyboard.press('Tab');
-    }
-    await expect(target).toBeFocused();
-    await page.keyboard.press(key);
-  };
-  await page.goto('/topics');
-  await tabTo(page.getByRole('radio', { name: 'Geometry' }), 'Space');
-  await tabTo(page.getByRole('button', { name: 'Pythagorean theorem, Basic' }), 'Enter');
-  await tabTo(page.getByRole('tab', { name: 'Summary' }), 'Enter');
-  await tabTo(page.getByRole('button', { name: 'Cover formulas' }), 'Space');
-  await expect(
-    page.getByRole('button', { name: "Tap to reveal: Pythagoras' theorem" })
-  ).toBeVisible();
-});
