@@ -59,6 +59,8 @@ test.each(rows`
   17 \div 5 = 3\text{ remainder } 2
   3x + 1 \equiv A(x + 1) + B
   \frac{dy}{dx} = 2x
+  x'' = -16x
+  x' = 3x
   \wrong{0 = 5}
   \wrong{(a + b)^2 = a^2 + b^2}
 `)('%s raises no false alarm', (latex) => {

@@ -75,12 +75,18 @@ const isArithmetic = ({ left, right, relation }: Link) =>
   (left.op === 'ratio') === (right.op === 'ratio') &&
   (isList(left) === isList(right) || hasOp(isList(left) ? right : left, 'list', 'basis', 'pm'));
 
+/** A lone letter's derivative, as in `x'' = -16x`, belongs to a differential equation. */
+function differentiatesExpression({ op, args: [operand] }: Tree): boolean {
+  if (op !== 'derivative' || !operand) return false;
+  return operand.op === 'derivative' ? differentiatesExpression(operand) : operand.op !== 'symbol';
+}
+
 /** The one letter of a link that must hold for all its values: `\equiv`, a derivative, an integral. */
 function identityLetter({ left, right, relation }: Link): string | null {
   const isIntegral = left.op === 'antiderivative';
   const letters = lettersOf(left, right).filter((name) => !isIntegral || !/^[cC]$/.test(name));
   const isIdentity =
-    relation === '\\equiv' || (relation === '=' && (isIntegral || left.op === 'derivative'));
+    relation === '\\equiv' || (relation === '=' && (isIntegral || differentiatesExpression(left)));
   const [letter = ''] = letters;
   const isUsed = relation === '\\equiv' || lettersOf(right).includes(letter);
   return isIdentity && isUsed && letters.length === 1 ? letter : null;
