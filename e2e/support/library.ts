@@ -56,4 +56,20 @@ function findOverflow() {
 
 export async function expectNothingClipped(page: Page, where: string) {
   expect.soft(await page.evaluate(findOverflow), where).toEqual([]);
+  expect.soft(await page.locator('body').evaluate(findSplitWords), `${where}: split`).toEqual([]);
+}
+
+/** Words that a line break cuts in two, because they are wider than their line. */
+function findSplitWords(root: Element): string[] {
+  const split: string[] = [];
+  const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    for (const { index, 0: word } of texts.currentNode.textContent!.matchAll(/[a-z]{8,}/gi)) {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (range.getClientRects().length > 1) split.push(word);
+    }
+  }
+  return split;
 }

@@ -16,7 +16,7 @@ export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
 export { Segmented } from './Segmented';
 export { Tappable } from './Tappable';
-export { ThemedText, type TextTone } from './ThemedText';
+export { scaleThatFits, ThemedText, type TextTone } from './ThemedText';
 export { Toast } from './Toast';
 export { useAnnouncement } from './useAnnouncement';
 export { useRevealSelected } from './useRevealSelected';

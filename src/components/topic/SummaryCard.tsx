@@ -5,7 +5,15 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { DisplayFormula, RichText } from '@/components/formula';
-import { Card, Icon, IconButton, Tappable, ThemedText } from '@/components/shared';
+import {
+  Card,
+  Icon,
+  IconButton,
+  scaleThatFits,
+  Tappable,
+  ThemedText,
+  useColumnWidth,
+} from '@/components/shared';
 import { useCopyFormula } from '@/hooks/useCopyFormula';
 import { useReportMistake } from '@/hooks/useReportMistake';
 import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
@@ -54,6 +62,7 @@ export const SummaryCard = memo(function SummaryCard({
   const copyFormula = useCopyFormula();
   const reportMistake = useReportMistake();
   const { kind, title, text, latex } = item;
+  const titleScale = scaleThatFits(title, 'strong', useColumnWidth() - 2 * SPACE.md);
   const Formula = covered ? CoveredFormula : DisplayFormula;
   return (
     <Card>
@@ -78,7 +87,7 @@ export const SummaryCard = memo(function SummaryCard({
           onPress={() => reportMistake({ topic, item: title, formula: latex })}
         />
       </View>
-      <ThemedText variant="strong" level={headingLevel} style={styles.title}>
+      <ThemedText variant="strong" level={headingLevel} maxScale={titleScale} style={styles.title}>
         {title}
       </ThemedText>
       {latex && (
