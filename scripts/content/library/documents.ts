@@ -1,30 +1,20 @@
 import { createHash } from 'node:crypto';
 
 import { buildSearchIndex, foldText } from '@/services/search';
-import { type FormulaSet, glyphTableSchema } from '@/types/formula';
+import { DOCUMENT_SCHEMAS } from '@/types/documents';
+import type { FormulaSet } from '@/types/formula';
 import {
   type Catalogue,
   catalogueSchema,
   type DocumentKind,
   type DocumentRow,
 } from '@/types/library';
-import { glossarySchema, practiceSchema } from '@/types/practice';
-import { searchIndexSchema } from '@/types/search';
-import { topicSchema } from '@/types/topic';
 
 import type { CompiledTopic } from '../compile/model';
 import { packFormulas } from '../typeset/pack';
 import { keysInPractice, keysInText, keysInTopic } from './printed';
 
 export type SoundTopic = CompiledTopic & { source: NonNullable<CompiledTopic['source']> };
-
-const SCHEMAS = {
-  topic: topicSchema,
-  practice: practiceSchema,
-  glossary: glossarySchema,
-  glyphs: glyphTableSchema,
-  search: searchIndexSchema,
-};
 
 /** Hermes stores a string at two bytes a character if any one of them is not ASCII. */
 function toAsciiJson(value: unknown): string {
@@ -36,7 +26,7 @@ function toAsciiJson(value: unknown): string {
 
 /** The schema also strips what only the compiler needs, such as places and directives. */
 function toRow(kind: DocumentKind, id: string, document: unknown): DocumentRow {
-  return [kind, id, toAsciiJson(SCHEMAS[kind].parse(document))];
+  return [kind, id, toAsciiJson(DOCUMENT_SCHEMAS[kind].parse(document))];
 }
 
 function packLibrary(topics: SoundTopic[]) {

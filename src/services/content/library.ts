@@ -1,7 +1,8 @@
+import type { ContentDocument } from '@/types/documents';
 import type { FormulaSet, GlyphTable } from '@/types/formula';
 import type { DocumentKind } from '@/types/library';
 
-import { readDocument, type ContentDocument } from './source';
+import { readDocument } from './source';
 
 /** A document together with the outlines that its formulas are drawn from. */
 export type Printable<Document extends { formulas: FormulaSet }> = Document & {

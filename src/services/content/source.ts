@@ -1,30 +1,15 @@
-import type { z } from 'zod/v3';
-
 import { openDocumentTable, type DocumentTable } from '@/services/database/documents';
-import { glyphTableSchema } from '@/types/formula';
+import { DOCUMENT_SCHEMAS, type ContentDocument } from '@/types/documents';
 import { documentRowsSchema, type DocumentKind, type DocumentRow } from '@/types/library';
-import { glossarySchema, practiceSchema } from '@/types/practice';
-import { searchIndexSchema } from '@/types/search';
-import { topicSchema } from '@/types/topic';
 
 import { CONTENT_DIGEST } from './catalogue';
-
-const SCHEMAS = {
-  topic: topicSchema,
-  practice: practiceSchema,
-  glossary: glossarySchema,
-  glyphs: glyphTableSchema,
-  search: searchIndexSchema,
-} satisfies Record<DocumentKind, z.ZodTypeAny>;
-
-export type ContentDocument<Kind extends DocumentKind> = z.infer<(typeof SCHEMAS)[Kind]>;
 
 type Source = Pick<DocumentTable, 'read'>;
 
 let source: Promise<Source> | undefined;
 
 function checkRow([kind, , json]: DocumentRow): void {
-  SCHEMAS[kind].parse(JSON.parse(json));
+  DOCUMENT_SCHEMAS[kind].parse(JSON.parse(json));
 }
 
 /** The table is only a copy of the bundle, so a failure to fill it waits for the next launch. */
