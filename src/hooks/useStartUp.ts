@@ -6,13 +6,19 @@ import { loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 
 import { readGlyphs } from '@/services/content';
-import { loadSavedState } from '@/store';
+import { loadSavedState, useStore } from '@/store';
 import { FONT } from '@/theme';
 
 import { useLoaded } from './useLoaded';
 
 /** Lets the first screen paint before the content is opened, or stored on a first launch. */
 const WARM_UP_DELAY = 150;
+
+/** Reads ahead for the next screens. A failure shows on the one that needs what was missed. */
+function warmUp(): void {
+  readGlyphs().catch(() => undefined);
+  void useStore.getState().readSavedRows();
+}
 
 async function startUp(): Promise<{ failure: string | null }> {
   const fonts = loadAsync({
@@ -23,8 +29,7 @@ async function startUp(): Promise<{ failure: string | null }> {
   }).catch(() => undefined); // The system's typeface is better than no app.
   try {
     await loadSavedState();
-    // A failure here shows on the screen that next needs the content.
-    setTimeout(() => readGlyphs().catch(() => undefined), WARM_UP_DELAY);
+    setTimeout(warmUp, WARM_UP_DELAY);
     return { failure: null };
   } catch (error) {
     return { failure: error instanceof Error ? error.message : String(error) };

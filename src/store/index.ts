@@ -7,6 +7,7 @@ import { createFavouritesSlice, type FavouritesSlice } from './slices/favourites
 import { createFeedbackSlice, type FeedbackSlice } from './slices/feedbackSlice';
 import { createQuizSlice, type QuizSlice } from './slices/quizSlice';
 import { createReadingSlice, type ReadingSlice } from './slices/readingSlice';
+import { createSavedRowsSlice, type SavedRowsSlice } from './slices/savedRowsSlice';
 import { createToastSlice, type ToastSlice } from './slices/toastSlice';
 
 type Slices = AppearanceSlice &
@@ -16,6 +17,7 @@ type Slices = AppearanceSlice &
   FeedbackSlice &
   QuizSlice &
   ReadingSlice &
+  SavedRowsSlice &
   ToastSlice;
 
 export const useStore = create<Slices>()((...store) => ({
@@ -26,6 +28,7 @@ export const useStore = create<Slices>()((...store) => ({
   ...createFeedbackSlice(...store),
   ...createQuizSlice(...store),
   ...createReadingSlice(...store),
+  ...createSavedRowsSlice(...store),
   ...createToastSlice(...store),
 }));
 

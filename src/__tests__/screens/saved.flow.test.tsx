@@ -96,3 +96,31 @@ it('leaves the star empty and says so when a favourite cannot be stored', async 
     await screen.findByRole('button', { name: 'Remove from favourites: Surds' })
   ).toBeVisible();
 });
+
+it('lists the five newest notes, and the rest on request', async () => {
+  const ids = ['surds', 'ratio', 'circles', 'radians', 'vectors', 'sequences', 'logarithms'];
+  await launchApp();
+  const { saveNote } = jest.requireActual('@/services/database/notes');
+  for (const id of ids) {
+    await saveNote(id, id, `about ${id}`);
+    await new Promise((resolve) => setTimeout(resolve, 2));
+  }
+  const listed = () => screen.getAllByText(/^about /).map(({ props }) => props.children.slice(6));
+  await launchApp({ url: '/me' });
+  await screen.findByText('about logarithms');
+  expect(listed()).toEqual(ids.slice(2).reverse());
+  await tap('More notes');
+  await screen.findByText('about surds');
+  expect(listed()).toEqual([...ids].reverse());
+  expect(screen.queryByRole('button', { name: 'More notes' })).toBeNull();
+});
+
+it('says when the saved lists cannot be read, and shows them on a retry', async () => {
+  await launchApp({ url: '/me' });
+  await screen.findByText(/^No notes yet/);
+  await tap(/^Contact us/);
+  void sqliteDevice.fail({ matching: /FROM notes ORDER/ });
+  await tap('Back');
+  await tap('Try again');
+  expect(await screen.findByText(/^No notes yet/)).toBeVisible();
+});

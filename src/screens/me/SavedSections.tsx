@@ -7,23 +7,26 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { READINESS_WORDS } from '@/components/quiz';
-import { Awaited, Button, Card, ListCard, SectionHeading, ThemedText } from '@/components/shared';
+import { Button, Card, ListCard, SectionHeading, ThemedText } from '@/components/shared';
 import { TopicRow } from '@/components/topic';
-import { useRowLimit, type StoredRows } from '@/hooks/useStoredRows';
 import { findListing, findListings } from '@/services/content';
 import { formatDay } from '@/services/text/formatDay';
 import { useStore } from '@/store';
+import type { SavedList } from '@/store/slices/savedRowsSlice';
 import { SPACE } from '@/theme';
 import type { AttemptPreview, NotePreview } from '@/types/saved';
 
-interface RowsProps<Item> extends ReturnType<typeof useRowLimit> {
+interface RowsProps<Item> {
+  list: SavedList;
   items: Item[];
   noun: string;
   whenEmpty: string;
   children: (item: Item) => ReactNode;
 }
 
-function Rows<Item>({ items, noun, whenEmpty, limit, showMore, children }: RowsProps<Item>) {
+function Rows<Item>({ list, items, noun, whenEmpty, children }: RowsProps<Item>) {
+  const limit = useStore((state) => state.rowLimits[list]);
+  const showMore = useStore((state) => state.showMoreRows);
   if (items.length === 0) {
     return (
       <Card>
@@ -36,7 +39,9 @@ function Rows<Item>({ items, noun, whenEmpty, limit, showMore, children }: RowsP
   return (
     <View style={{ gap: SPACE.sm }}>
       {items.slice(0, limit).map(children)}
-      {items.length > limit && <Button kind="quiet" label={`More ${noun}`} onPress={showMore} />}
+      {items.length > limit && (
+        <Button kind="quiet" label={`More ${noun}`} onPress={() => showMore(list)} />
+      )}
     </View>
   );
 }
@@ -48,10 +53,10 @@ export const FavouritesSection = memo(function FavouritesSection() {
     <>
       <SectionHeading icon={Star} title="Favourites" />
       <Rows
+        list="favourites"
         items={topics}
         noun="favourites"
         whenEmpty="Tap the star on any topic to keep it here."
-        {...useRowLimit()}
       >
         {(topic) => <TopicRow key={topic.id} topic={topic} showCategory />}
       </Rows>
@@ -67,60 +72,50 @@ export const FavouritesSection = memo(function FavouritesSection() {
   );
 });
 
-export function NotesSection({ rowLimit, loading }: StoredRows<NotePreview>) {
+export function NotesSection({ notes }: { notes: NotePreview[] }) {
   const navigation = useNavigation();
   return (
     <>
       <SectionHeading icon={NotebookPen} title="Notes" />
-      <Awaited loading={loading}>
-        {(notes) => (
-          <Rows
-            items={notes}
-            noun="notes"
-            whenEmpty="Tap the notebook on any topic to write one."
-            {...rowLimit}
-          >
-            {({ topicId, topicTitle, firstLine }) => (
-              <ListCard
-                key={topicId}
-                title={findListing(topicId)?.title ?? topicTitle}
-                detail={firstLine}
-                onPress={() => navigation.navigate('Notes', { id: topicId })}
-              />
-            )}
-          </Rows>
+      <Rows
+        list="notes"
+        items={notes}
+        noun="notes"
+        whenEmpty="Tap the notebook on any topic to write one."
+      >
+        {({ topicId, topicTitle, firstLine }) => (
+          <ListCard
+            key={topicId}
+            title={findListing(topicId)?.title ?? topicTitle}
+            detail={firstLine}
+            onPress={() => navigation.navigate('Notes', { id: topicId })}
+          />
         )}
-      </Awaited>
+      </Rows>
     </>
   );
 }
 
-export function HistorySection({ rowLimit, loading }: StoredRows<AttemptPreview>) {
+export function HistorySection({ attempts }: { attempts: AttemptPreview[] }) {
   return (
     <>
       <SectionHeading icon={ListChecks} title="Quiz history" />
-      <Awaited loading={loading}>
-        {(attempts) => (
-          <Rows
-            items={attempts}
-            noun="quiz results"
-            whenEmpty="Finish a topic's quiz to see it here."
-            {...rowLimit}
-          >
-            {({ id, topicId, topicTitle, percent, level, correct, total, finishedAt }) => (
-              <Card key={id} accessible style={{ gap: 0 }}>
-                <ThemedText variant="strong">
-                  {findListing(topicId)?.title ?? topicTitle}
-                </ThemedText>
-                <ThemedText variant="small" tone="secondary">
-                  {percent}% · {READINESS_WORDS[level].name} · {correct} of {total} ·{' '}
-                  {formatDay(finishedAt)}
-                </ThemedText>
-              </Card>
-            )}
-          </Rows>
+      <Rows
+        list="attempts"
+        items={attempts}
+        noun="quiz results"
+        whenEmpty="Finish a topic's quiz to see it here."
+      >
+        {({ id, topicId, topicTitle, percent, level, correct, total, finishedAt }) => (
+          <Card key={id} accessible style={{ gap: 0 }}>
+            <ThemedText variant="strong">{findListing(topicId)?.title ?? topicTitle}</ThemedText>
+            <ThemedText variant="small" tone="secondary">
+              {percent}% · {READINESS_WORDS[level].name} · {correct} of {total} ·{' '}
+              {formatDay(finishedAt)}
+            </ThemedText>
+          </Card>
         )}
-      </Awaited>
+      </Rows>
     </>
   );
 }
