@@ -4,7 +4,7 @@ import { StyleSheet, Text, View, type ViewProps } from 'react-native';
 import { useColumnWidth } from '@/components/shared';
 import { widthOfText } from '@/services/text/letterWidths';
 import type { Run } from '@/services/text/runs';
-import { joinIntoPhrases, splitIntoWords, type Word } from '@/services/text/words';
+import { joinIntoPhrases, splitIntoWords, type Phrase } from '@/services/text/words';
 import { FONT, type TextMetrics } from '@/theme';
 
 import { FormulaBlock } from './DisplayFormula';
@@ -13,6 +13,9 @@ import { drawFormula, MATHS_SCALE, useFormulaSource } from './FormulaScope';
 import { FORMULA_MARGIN, widthOfRuns } from './measure';
 import { speakRuns } from './speech';
 import { TopicLink } from './TopicLink';
+
+/** The share of a line by which its predicted width can exceed the real one. */
+const DOUBT = 0.05;
 
 interface Props extends Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   runs: Run[];
@@ -57,8 +60,11 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
     });
   };
 
-  const renderPhrase = ({ runs: parts, spaceAfter }: Word, key: number) => {
+  const renderPhrase = ({ runs: parts, spaceAfter, spare }: Phrase, key: number) => {
+    // Fills the predicted line's end, or the next word could slip up and leave its own line short.
+    const filler = centred ? 0 : Math.min(spare, DOUBT * room);
     const endsInText = parts.at(-1)?.type === 'text';
+    const standsAlone = parts.length === 1 && endsInText;
     const children = parts.flatMap((run, index) => {
       const partKey = parts.length === 1 ? key : index;
       if (run.type === 'maths') {
@@ -71,14 +77,14 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
           key={partKey}
           aria-hidden
           allowFontScaling={false}
-          style={run.bold ? boldStyle : textStyle}
+          style={[run.bold ? boldStyle : textStyle, standsAlone && { marginRight: filler }]}
         >
           {spaceAfter && index === parts.length - 1 ? `${run.text}\u00A0` : run.text}
         </Text>
       );
     });
-    if (parts.length === 1 && endsInText) return children[0];
-    const gap = { marginRight: spaceAfter && !endsInText ? space : 0 };
+    if (standsAlone) return children[0];
+    const gap = { marginRight: filler + (spaceAfter && !endsInText ? space : 0) };
     return (
       <View key={key} style={[styles.row, styles.word, gap]}>
         {children}

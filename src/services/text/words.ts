@@ -27,6 +27,11 @@ export function splitIntoWords(runs: Run[]): Word[] {
   return words;
 }
 
+export interface Phrase extends Word {
+  /** The room left on its line, if the next phrase starts a new one. */
+  spare: number;
+}
+
 function plainText({ runs }: Word) {
   const [run] = runs;
   return runs.length === 1 && run?.type === 'text' ? run : undefined;
@@ -40,20 +45,21 @@ export function joinIntoPhrases(
   words: Word[],
   widthOf: (word: Word) => number,
   room: number
-): Word[] {
-  const phrases: Word[] = [];
+): Phrase[] {
+  const phrases: Phrase[] = [];
   let used = 0;
   for (const word of words) {
     const width = widthOf(word);
     const fits = used + width <= room;
-    used = fits ? used + width : width;
     const last = phrases.at(-1);
+    if (last && !fits) last.spare = Math.max(0, room - used);
+    used = fits ? used + width : width;
     const before = last && plainText(last);
     const run = plainText(word);
     if (fits && run && before?.bold === run.bold) {
       const text = `${before.text} ${run.text}`;
-      phrases[phrases.length - 1] = { ...word, runs: [{ ...run, text }] };
-    } else phrases.push(word);
+      phrases[phrases.length - 1] = { ...word, runs: [{ ...run, text }], spare: 0 };
+    } else phrases.push({ ...word, spare: 0 });
   }
   return phrases;
 }

@@ -46,6 +46,9 @@ it('joins plain words up to the end of a line, a formula or a change of weight',
     'very bold',
     'end',
   ]);
+  expect(joinIntoPhrases(words, lettersAndSpace, 14).map(({ spare }) => spare)).toEqual([
+    0, 0, 0, 3, 0, 0,
+  ]);
 });
 
 it('joins phrases that keep every word and wrap on the same lines as the words', () => {
