@@ -113,4 +113,14 @@ test('the section bar shows when it hides sections, and leads to them', async ({
   await page.getByTestId('more-sections').click();
   await expect(quiz).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('more-sections')).toHaveCount(0);
+
+  await quiz.click();
+  await page.getByRole('button', { name: 'Unlock' }).click();
+  await page.getByRole('button', { name: 'Start free trial' }).click();
+  await page.getByRole('button', { name: 'Start quiz' }).click();
+  await page.getByTestId('choice').first().waitFor();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('tab', { name: 'Tips' }).click();
+  await page.getByText('Curiosity', { exact: true }).waitFor();
+  await expect(page.getByTestId('more-sections')).toHaveCount(0);
 });

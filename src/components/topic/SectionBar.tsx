@@ -35,8 +35,11 @@ export function SectionBar({ sections, current, onChange }: Props) {
         horizontal
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={setTabsWidth}
-        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
-        scrollEventThrottle={100}
+        onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
+          // A browser reports a hidden screen as empty and unscrolled.
+          if (contentSize.width > 0) setOffset(contentOffset.x);
+        }}
+        scrollEventThrottle={1}
       >
         <View role="tablist" aria-label="Sections" style={styles.tabs}>
           {sections.map(({ section, locked }) => (
