@@ -18,15 +18,20 @@ export interface Tally {
   nameOverlaps: Map<number, number>;
 }
 
-type Matches = Map<number, WordMatch>;
+interface QueryWord {
+  word: string;
+  matches: Map<number, WordMatch>;
+  /** A lone letter after other words, which may be only the start of the next one. */
+  isInitial: boolean;
+}
 
 /** Whether a topic's title starts with the query. */
 type PrefixTest = (topic: IndexedTopic) => boolean;
 
-function prefixTest(index: SearchIndex, matchesByWord: Matches[]): PrefixTest {
-  const spellings = matchesByWord.map(
-    (matches) => new Set([...matches.keys()].map((position) => index.words[position]))
-  );
+function prefixTest(index: SearchIndex, query: QueryWord[]): PrefixTest {
+  const spellings = query
+    .filter(({ isInitial }) => !isInitial)
+    .map(({ matches }) => new Set([...matches.keys()].map((position) => index.words[position])));
   return ({ title }) => {
     const titleWords = title.split(' ');
     return spellings.every((known, at) => known.has(titleWords[at]));
@@ -36,8 +41,7 @@ function prefixTest(index: SearchIndex, matchesByWord: Matches[]): PrefixTest {
 /** Adds one word's best field in each topic to the tally. */
 function tallyWord(
   index: SearchIndex,
-  word: string,
-  matches: Matches,
+  { word, matches, isInitial }: QueryWord,
   startsTitle: PrefixTest,
   tally: Tally
 ): void {
@@ -46,11 +50,14 @@ function tallyWord(
   const offer = (topic: number, score: number) => {
     if (score > (best[topic] as number)) best[topic] = score;
   };
-  const isKnownWord = [...matches.values()].some(({ isTypo }) => !isTypo);
+  const isKnownWord = [...matches.keys()].some((position) =>
+    index.words[position]?.startsWith(word)
+  );
 
   for (const [position, { likeness, isTypo }] of matches) {
     const share = isTypo && isKnownWord ? TYPO_SHARE : 1;
     for (const posting of readPostings(index.namePostings[position])) {
+      if (isInitial && !tally.nameOverlaps.has(posting)) continue;
       const name = posting % NAME_SLOTS;
       const topic = (posting - name) / NAME_SLOTS;
       likenessInName.set(posting, Math.max(likeness, likenessInName.get(posting) ?? 0));
@@ -60,6 +67,7 @@ function tallyWord(
         offer(topic, share * FIELD_SCORES.titleOrAlias);
       }
     }
+    if (isInitial) continue;
     for (const posting of readPostings(index.textPostings[position])) {
       const slot = posting % TEXT_SLOTS;
       const topic = (posting - slot) / TEXT_SLOTS;
@@ -68,9 +76,11 @@ function tallyWord(
     }
   }
 
-  index.topics.forEach(({ title }, topic) => {
-    if (word.length >= MIN_INFIX_LETTERS && title.includes(word)) {
+  index.topics.forEach((entry, topic) => {
+    if (word.length >= MIN_INFIX_LETTERS && entry.title.includes(word)) {
       offer(topic, FIELD_SCORES.titleOrAlias);
+    } else if (isInitial && entry.title.includes(` ${word}`) && startsTitle(entry)) {
+      offer(topic, FIELD_SCORES.titlePrefix);
     }
     const score = best[topic] as number;
     (tally.scores[topic] as number) += score;
@@ -89,10 +99,12 @@ export function tallyQuery(index: SearchIndex, words: string[]): Tally {
     mentions: new Uint16Array(size),
     nameOverlaps: new Map(),
   };
-  const matchesByWord = words.map((word) => matchWord(index.words, word));
-  const startsTitle = prefixTest(index, matchesByWord);
-  matchesByWord.forEach((matches, at) =>
-    tallyWord(index, words[at] as string, matches, startsTitle, tally)
-  );
+  const query = words.map((word, at) => ({
+    word,
+    matches: matchWord(index.words, word),
+    isInitial: at > 0 && at === words.length - 1 && /^[a-z]$/.test(word),
+  }));
+  const startsTitle = prefixTest(index, query);
+  for (const queryWord of query) tallyWord(index, queryWord, startsTitle, tally);
   return tally;
 }

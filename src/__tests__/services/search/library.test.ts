@@ -36,11 +36,26 @@ test.each([
   expect(searchTopics(index, query)[0]).toBe(id);
 });
 
-test('every topic comes first for its own title', () => {
-  const { topics } = readCompiled('catalogue');
-  expect(topics.map(({ title }) => searchTopics(index, title)[0])).toEqual(
-    topics.map(({ id }) => id)
+const { topics } = readCompiled('catalogue');
+
+test('every topic comes first for its own title, even with a letter missing from a long word', () => {
+  const misses = topics.flatMap(({ id, title }) => {
+    const slips = [...title.matchAll(/[a-z]{6,}/gi)].flatMap(({ 0: word, index: start }) =>
+      [...word].map((_, at) => title.slice(0, start + at) + title.slice(start + at + 1))
+    );
+    return [title, ...slips].filter((query) => searchTopics(index, query)[0] !== id);
+  });
+  expect(misses).toEqual([]);
+});
+
+test("a topic that is first stays in the first three as its title's next word is begun", () => {
+  const drops = topics.flatMap(({ id, title }) =>
+    [...title.matchAll(/ [a-z]/gi)]
+      .filter((space) => searchTopics(index, title.slice(0, space.index))[0] === id)
+      .map((space) => title.slice(0, space.index + 2))
+      .filter((query) => !searchTopics(index, query).slice(0, 3).includes(id))
   );
+  expect(drops).toEqual([]);
 });
 
 test('the index is under 500 KB', () => {

@@ -58,6 +58,20 @@ describe('scores', () => {
     expect(search('sector')).toEqual(['exact', 'typo']);
   });
 
+  test('a typo that looks like a form of another word is still forgiven', () => {
+    const search = searcher({ other: { body: 'Factors.' }, meant: { title: 'Factorising' } });
+    expect(search('factorsing')).toEqual(['meant', 'other']);
+  });
+
+  test('a last lone letter continues a title, or counts in a name with more of the query', () => {
+    const search = searcher({
+      stray: { aliases: ['e', 'number line'] },
+      title: { title: 'Number eights' },
+      named: { aliases: ['the number e'] },
+    });
+    expect(search('number e')).toEqual(['title', 'named']);
+  });
+
   test('a tie goes to the name that is the whole query, then to the easier topic', () => {
     const search = searcher({
       hard: { aliases: ['mean speed'], level: 'advanced' },
