@@ -23,6 +23,11 @@ it('keeps a note exactly as typed, even if the app is killed straight after', as
   expect(await screen.findByText("'); DROP TABLE notes; -- 😀")).toBeVisible();
 });
 
+it('keeps the text after a NUL character in a paste', async () => {
+  await writeNote('the coe\0cient of x');
+  expect(await noteAfterRestart()).toBe('the coe\uFFFDcient of x');
+});
+
 it('removes a blank note without asking', async () => {
   await writeNote('check sign of a');
   await typeInto('Note', ' \n');

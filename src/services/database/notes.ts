@@ -17,12 +17,14 @@ export function readNote(topicId: string): Promise<{ topicTitle: string; text: s
 /** Saving a blank note removes it. */
 export async function saveNote(topicId: string, topicTitle: string, text: string): Promise<void> {
   const now = new Date().toISOString();
+  // Text copied from a PDF can hold NULs, and expo-sqlite drops all that follows one.
+  const storable = text.replaceAll('\0', '\uFFFD');
   await withUserData((database) =>
     text.trim()
       ? database.runAsync(
           `INSERT INTO notes VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT (topic_id) DO UPDATE SET
            topic_title = excluded.topic_title, text = excluded.text, updated_at = excluded.updated_at`,
-          [randomUUID(), topicId, topicTitle, text, now, now]
+          [randomUUID(), topicId, topicTitle, storable, now, now]
         )
       : database.runAsync('DELETE FROM notes WHERE topic_id = ?', [topicId])
   );
