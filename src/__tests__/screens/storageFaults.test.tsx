@@ -126,6 +126,17 @@ it('still shows topics when the disk is too full to store them', async () => {
   warn.mockRestore();
 });
 
+it('still shows a topic whose stored copy is damaged', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await launchApp();
+  await contentStored();
+  const damaged = sqliteDevice.fail({ matching: /SELECT json/ }, 'disk image is malformed');
+  await launchApp({ url: '/topic/surds' });
+  await damaged;
+  expect(await screen.findByRole('tab', { name: 'Summary' })).toBeVisible();
+  warn.mockRestore();
+});
+
 it('repeats a migration whole after being killed just before its commit', async () => {
   const stuck = sqliteDevice.hang({ matching: /COMMIT/ });
   await launchApp();

@@ -4,47 +4,47 @@ import { documentRowsSchema, type DocumentKind, type DocumentRow } from '@/types
 
 import { CONTENT_DIGEST } from './catalogue';
 
-type Source = Pick<DocumentTable, 'read'>;
-
-let source: Promise<Source> | undefined;
+/** Gives the table only once it holds this release's content. */
+let filledTable: Promise<DocumentTable | undefined> | undefined;
 
 function checkRow([kind, , json]: DocumentRow): void {
   DOCUMENT_SCHEMAS[kind].parse(JSON.parse(json));
 }
 
-/** The table is only a copy of the bundle, so a failure to fill it waits for the next launch. */
+/** The table is only a copy of the bundle, so a full disk or a damaged file hides no topic. */
 function carryOn(error: unknown): undefined {
-  console.warn('The content could not be stored, so it is read from the app bundle.', error);
+  console.warn('The stored content is unusable, so it is read from the app bundle.', error);
 }
 
-async function chooseSource(): Promise<Source> {
-  const table = await openDocumentTable().catch(carryOn);
-  if (table?.digest === CONTENT_DIGEST) return table;
+async function importBundle() {
+  return (await import('../../../assets/content/documents.json')).default;
+}
 
-  const bundle = await import('../../../assets/content/documents.json');
-  const rows = documentRowsSchema.parse(bundle.default);
-  table?.replaceAll(rows, CONTENT_DIGEST, checkRow).then(() => {
-    source = Promise.resolve(table);
-  }, carryOn);
+async function fillTable(table: DocumentTable): Promise<void> {
+  await table.replaceAll(documentRowsSchema.parse(await importBundle()), CONTENT_DIGEST, checkRow);
+  filledTable = Promise.resolve(table);
+}
+
+async function openFilledTable(): Promise<DocumentTable | undefined> {
+  const table = await openDocumentTable();
+  if (table.digest === CONTENT_DIGEST) return table;
   // Nobody waits for the table to fill: until it has, documents come straight from the bundle.
-  return {
-    async read(kind, id) {
-      const row = rows.find((candidate) => candidate[0] === kind && candidate[1] === id);
-      if (row) checkRow(row);
-      return row?.[2];
-    },
-  };
+  fillTable(table).catch(carryOn);
+  return undefined;
+}
+
+async function readFromBundle(kind: DocumentKind, id: string): Promise<string> {
+  const json = (await importBundle()).find((row) => row[0] === kind && row[1] === id)?.[2];
+  if (json === undefined) throw new Error(`The library has no ${kind} "${id}".`);
+  checkRow([kind, id, json]);
+  return json;
 }
 
 export async function readDocument<Kind extends DocumentKind>(
   kind: Kind,
   id: string
 ): Promise<ContentDocument<Kind>> {
-  source ??= chooseSource().catch((error: unknown) => {
-    source = undefined;
-    throw error;
-  });
-  const json = await (await source).read(kind, id);
-  if (json === undefined) throw new Error(`The library has no ${kind} "${id}".`);
-  return JSON.parse(json);
+  const table = await (filledTable ??= openFilledTable().catch(carryOn));
+  const stored = await table?.read(kind, id).catch(carryOn);
+  return JSON.parse(stored ?? (await readFromBundle(kind, id)));
 }
