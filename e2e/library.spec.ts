@@ -15,6 +15,8 @@ for (const textScale of [1, 2]) {
       await startTrial(page);
       await page.getByRole('tab', { name: 'Search' }).click();
       const ending = page.getByRole('button', { name: 'Report a mistake', exact: true });
+      const examples = page.getByRole('button', { name: /Example \d/ });
+      const back = page.getByRole('button', { name: 'Back', exact: true });
       for (const { id, title } of TOPICS.filter((topic) => topic.category === category)) {
         await page.getByLabel('Search topics').fill(title);
         const row = page.getByTestId(`topic-row-${id}`).last();
@@ -30,7 +32,21 @@ for (const textScale of [1, 2]) {
         ).toBeVisible();
         await expect(ending).toBeAttached();
         await expectNothingClipped(page, `${id}, summary`);
-        await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+        await page.getByRole('tab', { name: 'Tips' }).press('Enter');
+        await page.getByText('Curiosity', { exact: true }).first().waitFor();
+        await expectNothingClipped(page, `${id}, tips`);
+
+        await page.getByRole('tab', { name: 'Examples' }).press('Enter');
+        await examples.first().waitFor();
+        for (const example of await examples.all()) {
+          await example.press('Enter');
+          await page.getByRole('button', { name: 'Show all' }).press('Enter');
+          await page.getByText(/^Step 3 of/).waitFor();
+          await expectNothingClipped(page, `${id}, an example`);
+          await back.press('Enter');
+        }
+        await back.click();
       }
     });
   }

@@ -50,6 +50,17 @@ function findOverflow() {
     const wraps = phrase.offsetHeight > 1.5 * parseFloat(getComputedStyle(phrase).lineHeight);
     if (wraps && phrase.textContent!.includes(' ')) faults.push(`too wide: ${phrase.textContent}`);
   }
+  for (const piece of document.querySelectorAll('[role=group] [data-testid=formula]')) {
+    if (!piece.checkVisibility()) continue;
+    const next = piece.nextElementSibling;
+    const isBeside = next && next.getBoundingClientRect().left > piece.getBoundingClientRect().left;
+    const sentence = piece.closest('[role=group]')!.ariaLabel;
+    if (isBeside && next.matches('[data-testid=formula]:not([role])')) {
+      faults.push(`a formula's lines run together: ${sentence}`);
+    } else if (!isBeside && /^[,.:;?)]/.test(next?.textContent ?? '')) {
+      faults.push(`punctuation has left its formula: ${sentence}`);
+    }
+  }
   const rawLatex = document.body.innerText.match(/\\[a-z]{2,}|\$|\*\*/i);
   return rawLatex ? [...faults, `raw marks: ${rawLatex[0]}`] : faults;
 }
@@ -59,12 +70,14 @@ export async function expectNothingClipped(page: Page, where: string) {
   expect.soft(await page.locator('body').evaluate(findSplitWords), `${where}: split`).toEqual([]);
 }
 
-/** Words that a line break cuts in two, because they are wider than their line. */
+/** Words and numbers that a line break cuts in two, because they are wider than their line. */
 function findSplitWords(root: Element): string[] {
   const split: string[] = [];
   const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
-    for (const { index, 0: word } of texts.currentNode.textContent!.matchAll(/[a-z]{8,}/gi)) {
+    for (const { index, 0: word } of texts.currentNode.textContent!.matchAll(
+      /[a-z]{8,}|[\d.]{6,}/gi
+    )) {
       const range = new Range();
       range.setStart(texts.currentNode, index);
       range.setEnd(texts.currentNode, index + word.length);

@@ -13,13 +13,18 @@ const TIGHTEST_FIT = 0.82;
 /** And this far before it is broken into lines. */
 const SNUG_FIT = 0.9;
 
+/** The scale at which every line fits the room, or null if that would be too small. */
+export function scaleToFit({ lines, scale }: Drawing, room: number): number | null {
+  const fitting = (room - 1) / Math.max(...lines.map((line) => line.width));
+  return fitting < scale * TIGHTEST_FIT ? null : Math.min(scale, fitting);
+}
+
 /** A formula's lines, one under another, with those after the first indented. */
 export function FormulaBlock({ drawing, room }: { drawing: Drawing; room: number }) {
   const { colors } = useCurrentTheme();
   const { lines, speech } = drawing;
-  const fittingScale = (room - 1) / Math.max(...lines.map((line) => line.width));
-  const scrolls = fittingScale < drawing.scale * TIGHTEST_FIT;
-  const scale = scrolls ? drawing.scale : Math.min(drawing.scale, fittingScale);
+  const fittingScale = scaleToFit(drawing, room);
+  const scale = fittingScale ?? drawing.scale;
   const em = scale * 1000;
   const block = (
     <View
@@ -38,7 +43,7 @@ export function FormulaBlock({ drawing, room }: { drawing: Drawing; room: number
       })}
     </View>
   );
-  return scrolls ? <Sideways>{block}</Sideways> : block;
+  return fittingScale ? block : <Sideways>{block}</Sideways>;
 }
 
 export const DisplayFormula = memo(function DisplayFormula({ latex }: { latex: string }) {

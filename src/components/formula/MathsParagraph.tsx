@@ -7,7 +7,7 @@ import type { Run } from '@/services/text/runs';
 import { joinIntoPhrases, splitIntoWords, type Phrase } from '@/services/text/words';
 import { FONT, type TextMetrics } from '@/theme';
 
-import { FormulaBlock } from './DisplayFormula';
+import { FormulaBlock, scaleToFit } from './DisplayFormula';
 import { boxOf, FormulaInk } from './FormulaInk';
 import { drawFormula, MATHS_SCALE, useFormulaSource } from './FormulaScope';
 import { FORMULA_MARGIN, widthOfRuns } from './measure';
@@ -37,11 +37,10 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
 
   const renderFormula = (latex: string, maxWidth: number, key: number): ReactNode[] => {
     const drawing = drawFormula(source, { latex, em: fontSize * MATHS_SCALE, maxWidth });
-    const { lines, scale, speech } = drawing;
-    if (lines.some((line) => line.width * scale > room - 1)) {
-      return [<FormulaBlock key={key} drawing={drawing} room={room} />];
-    }
-    return lines.map((line, index) => {
+    const { lines, speech } = drawing;
+    const scale = scaleToFit(drawing, maxWidth) ?? scaleToFit(drawing, room);
+    if (!scale) return [<FormulaBlock key={key} drawing={drawing} room={room} />];
+    return lines.flatMap((line, index) => {
       const { width, ascent, depth } = boxOf(line, scale);
       const name = index === 0 ? { role: 'img' as const, 'aria-label': speech } : undefined;
       // The box ends at the baseline, which is where a row aligns a view; the ink hangs below it.
@@ -52,11 +51,13 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
         marginBottom: depth + 2,
         marginHorizontal: FORMULA_MARGIN,
       };
-      return (
+      return [
+        // Two lines lose the space at their break, so they could share a row and run together.
+        index > 0 && <View key={`${key}.${index} break`} style={{ width: room }} />,
         <View key={`${key}.${index}`} testID="formula" {...name} style={box}>
           <FormulaInk line={line} scale={scale} color={color} style={styles.hanging} />
-        </View>
-      );
+        </View>,
+      ];
     });
   };
 
