@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, startTrial, test } from './support';
+import { expectNothingClipped, setTextScale } from './support/library';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -163,4 +164,33 @@ test('a pinch zooms the graph about the point between the fingers', async ({ pag
   const { low, span } = await visibleRange(page);
   expect(span).toBeLessThan(10);
   expect((4 - low) / span).toBeCloseTo(0.7, 1);
+});
+
+test('at 320 px and 200% text no number is split, and a wide matrix says that it scrolls', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await setTextScale(page, 2);
+  for (const [tool, label, typed, answer] of [
+    ['calculator', 'Expression', '-1/7^99', '−2.16418328566e−84'],
+    ['equation', 'Equation', 'x^2-2x-1=0', '−0.414213562373'],
+    ['fraction', 'Decimal', '3.14159', '0.0000029203539823'],
+  ] as const) {
+    await page.goto(`/tools/${tool}`);
+    await field(page, label).fill(typed);
+    await page.keyboard.press('Enter');
+    await expect(result(page)).toContainText(answer);
+    await expectNothingClipped(page, tool);
+  }
+  await openProTool(page, '3×3 matrix solver');
+  await fillGrid(page, 'A, row', '1 2 3', '0 1 4', '5 6 3/4');
+  await press(page, 'Calculate');
+  await expect(result(page).getByText('Scroll sideways')).toHaveCount(1);
+});
+
+test('a phone held sideways gives the graph most of its height', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await plot(page, 'x^2');
+  expect((await graph(page).boundingBox())!.height).toBeGreaterThan(250);
+  await expect(field(page, 'Function 3')).toBeInViewport({ ratio: 1 });
 });

@@ -1,7 +1,7 @@
-import { ThemedText } from '@/components/shared';
 import {
   AnswerCard,
   AnswerLine,
+  AnswerText,
   CHECK_FIELDS,
   MathsField,
   NoAnswer,
@@ -16,8 +16,8 @@ function FractionAnswer({ answer }: { answer: ApproximationOutcome }) {
   return (
     <AnswerCard title={isExact ? 'Exact fraction' : 'Closest fraction'} spoken={fraction}>
       <AnswerLine text={fraction} />
-      <ThemedText selectable tone="secondary">{`Mixed form: ${mixed}`}</ThemedText>
-      <ThemedText selectable tone="secondary">{`Error: ${error}`}</ThemedText>
+      <AnswerText tone="secondary">{`Mixed form: ${mixed}`}</AnswerText>
+      <AnswerText tone="secondary">{`Error: ${error}`}</AnswerText>
     </AnswerCard>
   );
 }

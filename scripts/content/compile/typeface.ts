@@ -8,7 +8,7 @@ import { visibleText } from '../source/inline';
 import type { Problem, Prose } from '../source/model';
 
 const ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
-const COMMON_CHARACTERS = [...ASCII, ...'£€°×·–‘’“”é'];
+const COMMON_CHARACTERS = [...ASCII, ...'£€°×−≈·–‘’“”é'];
 
 function openFont(family: string): Font {
   const weight = family.replace('Lexend_', '');

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Notice, ThemedText, useAnnouncement } from '@/components/shared';
 import { SPACE } from '@/theme';
 
+import { AnswerText } from './AnswerText';
+
 /** For a form whose errors are given under its fields. */
 export const CHECK_FIELDS = 'Check the fields marked above';
 
@@ -40,13 +42,13 @@ interface LineProps {
 export function AnswerLine({ text, note, small = !fitsLarge(text) }: LineProps) {
   return (
     <View>
-      <ThemedText selectable variant={small ? 'heading' : 'title'} tone="accent">
+      <AnswerText variant={small ? 'heading' : 'title'} tone="accent">
         {text}
-      </ThemedText>
+      </AnswerText>
       {!!note && (
-        <ThemedText selectable variant="small" tone="secondary">
+        <AnswerText variant="small" tone="secondary">
           {note}
-        </ThemedText>
+        </AnswerText>
       )}
     </View>
   );

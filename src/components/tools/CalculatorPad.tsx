@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { ThemedText, useAnnouncement } from '@/components/shared';
+import { useAnnouncement } from '@/components/shared';
 import {
   type Caret,
   caretAfterEdit,
@@ -13,6 +13,7 @@ import type { Outcome } from '@/services/maths/outcome';
 import { SPACE, themedStyles } from '@/theme';
 
 import { NoAnswer } from './Answer';
+import { AnswerText } from './AnswerText';
 import { Keypad } from './Keypad';
 import { MathsField } from './MathsField';
 
@@ -62,15 +63,9 @@ export function CalculatorPad({ expression, calculation, onEdit, onCalculate }: 
       <View aria-live="polite" style={styles.answer}>
         {calculation?.ok === false && <NoAnswer message={calculation.message} />}
         {calculation?.ok && (
-          <ThemedText
-            testID="result"
-            selectable
-            variant={calculation.value.length > 13 ? 'title' : 'figure'}
-            tone="accent"
-            style={styles.value}
-          >
+          <AnswerText testID="result" variant="figure" tone="accent" style={styles.value}>
             {calculation.value}
-          </ThemedText>
+          </AnswerText>
         )}
       </View>
       <Keypad

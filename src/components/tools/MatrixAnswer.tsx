@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, ThemedText, useAnnouncement } from '@/components/shared';
+import { Sideways } from '@/components/formula';
+import { Card, ThemedText, useAnnouncement, useColumnWidth } from '@/components/shared';
 import { showNumber } from '@/services/maths/format';
 import {
   determinantOf,
@@ -12,12 +13,13 @@ import {
   matrixSum,
   transposeOf,
 } from '@/services/maths/matrix';
+import { widthOfText } from '@/services/text/letterWidths';
 import { SPACE, themedStyles, useCurrentTheme } from '@/theme';
 
 import { AnswerLine } from './Answer';
 
-/** Lexend's widest digit, as a share of the font size. */
-const DIGIT_WIDTH = 0.66;
+/** The card's padding and the two brackets. */
+const AROUND_ENTRIES = 2 * (SPACE.md + SPACE.sm);
 
 function entryText(entry: Parameters<typeof showNumber>[0]): string {
   const { text, isRounded } = showNumber(entry);
@@ -38,35 +40,39 @@ function Part({ title, children }: { title: string; children: ReactNode }) {
 /** Long entries scroll sideways, since a number broken over two lines reads as two numbers. */
 function MatrixPart({ title, matrix }: { title: string; matrix: ExactMatrix }) {
   const styles = useStyles();
-  const { fontSize } = useCurrentTheme().text.strong;
+  const room = useColumnWidth();
+  const { fontFamily, fontSize } = useCurrentTheme().text.strong;
   const rows = mapGrid(matrix, entryText);
-  const widthOf = (column: number) =>
-    SPACE.md + DIGIT_WIDTH * fontSize * Math.max(3, ...rows.map((row) => row[column]?.length ?? 0));
-  return (
-    <Part title={title}>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.bracketed}>
-        <View style={[styles.bracket, styles.opening]} />
-        <View role="table" aria-label={title}>
-          {rows.map((row, index) => (
-            <View key={index} role="row" style={styles.row}>
-              {row.map((text, column) => (
-                <ThemedText
-                  key={column}
-                  role="cell"
-                  variant="strong"
-                  centred
-                  style={{ width: widthOf(column) }}
-                >
-                  {text}
-                </ThemedText>
-              ))}
-            </View>
-          ))}
-        </View>
-        <View style={[styles.bracket, styles.closing]} />
-      </ScrollView>
-    </Part>
+  const widths = rows.map(
+    (_, column) =>
+      SPACE.lg +
+      Math.max(...rows.map((row) => widthOfText(row[column] ?? '', fontFamily, fontSize)))
   );
+  const grid = (
+    <View style={styles.bracketed}>
+      <View style={[styles.bracket, styles.opening]} />
+      <View role="table" aria-label={title}>
+        {rows.map((row, index) => (
+          <View key={index} role="row" style={styles.row}>
+            {row.map((text, column) => (
+              <ThemedText
+                key={column}
+                role="cell"
+                variant="strong"
+                centred
+                style={{ width: widths[column] }}
+              >
+                {text}
+              </ThemedText>
+            ))}
+          </View>
+        ))}
+      </View>
+      <View style={[styles.bracket, styles.closing]} />
+    </View>
+  );
+  const fits = widths.reduce((sum, width) => sum + width, AROUND_ENTRIES) <= room;
+  return <Part title={title}>{fits ? grid : <Sideways>{grid}</Sideways>}</Part>;
 }
 
 interface Props {
@@ -108,7 +114,7 @@ export function MatrixAnswer({ a, b, withoutB }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   parts: { gap: SPACE.sm },
-  bracketed: { flexGrow: 1, justifyContent: 'center' },
+  bracketed: { flexDirection: 'row', justifyContent: 'center' },
   bracket: { width: SPACE.sm, borderWidth: 2, borderColor: colors.accent },
   opening: { borderRightWidth: 0 },
   closing: { borderLeftWidth: 0 },

@@ -1,4 +1,5 @@
 export { AnswerCard, AnswerLine, CHECK_FIELDS, NoAnswer } from './Answer';
+export { AnswerText } from './AnswerText';
 export { CalculatorPad } from './CalculatorPad';
 export { CellGrid, describeCellErrors } from './CellGrid';
 export { MathsField } from './MathsField';
