@@ -36,6 +36,7 @@ function TermList({ terms, query }: { terms: GlossaryTerm[]; query: string }) {
   return (
     <ColumnList
       data={findTerms(query)}
+      query={query}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={5}
@@ -61,7 +62,7 @@ export function GlossaryScreen() {
       bar={
         <SearchField
           label="Search the glossary"
-          placeholder="Search the glossary"
+          placeholder="Search terms"
           value={query}
           onChangeText={setQuery}
         />

@@ -24,10 +24,16 @@ import type { TopicListing } from '@/types/topic';
 
 const RECENT_COUNT = 10;
 
-function TopicList({ heading, topics }: { heading: string; topics: TopicListing[] }) {
+interface ListProps {
+  topics: TopicListing[];
+  query?: string;
+}
+
+function TopicList({ heading, topics, query }: ListProps & { heading: string }) {
   return (
     <ColumnList
       data={topics}
+      query={query}
       windowSize={5}
       renderItem={({ item }) => <TopicRow topic={item} showCategory />}
       ListHeaderComponent={
@@ -62,7 +68,7 @@ function RecentTopics() {
   );
 }
 
-function Results({ topics }: { topics: TopicListing[] }) {
+function Results({ topics, query }: ListProps) {
   const navigation = useNavigation();
   const canOpen = useCanOpen();
   if (topics.length > 0) {
@@ -70,6 +76,7 @@ function Results({ topics }: { topics: TopicListing[] }) {
       <TopicList
         heading={topics.length === 1 ? '1 topic' : `${topics.length} topics`}
         topics={topics}
+        query={query}
       />
     );
   }
@@ -111,7 +118,7 @@ export function SearchScreen() {
         <RecentTopics />
       ) : (
         <Awaited loading={index}>
-          {(loaded) => <Results topics={findListings(searchTopics(loaded, query))} />}
+          {(loaded) => <Results query={query} topics={findListings(searchTopics(loaded, query))} />}
         </Awaited>
       )}
     </Screen>

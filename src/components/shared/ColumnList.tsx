@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { FlatList, Platform, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SPACE } from '@/theme';
@@ -10,10 +10,18 @@ const RowGap = memo(function RowGap() {
   return <View style={styles.gap} />;
 });
 
+interface Props<Item> extends FlatListProps<Item> {
+  /** The search that the list answers. A new one returns it to the top, where the best match is. */
+  query?: string;
+}
+
 /** A long list in the screen's column. */
-export function ColumnList<Item>(props: FlatListProps<Item>) {
+export function ColumnList<Item>({ query, ...props }: Props<Item>) {
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   return (
     <FlatList
+      ref={list}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={[useColumnStyle(), styles.content]}
