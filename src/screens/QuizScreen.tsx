@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useCallback, useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { FormulaScope, RichText } from '@/components/formula';
 import { Choice, ProgressTrack } from '@/components/quiz';
@@ -41,6 +41,7 @@ interface QuestionProps {
 function Question({ topic, question, pick }: QuestionProps) {
   const pickChoice = useStore((state) => state.pickChoice);
   const scroller = useRef<ScrollView>(null);
+  const aboveVerdict = useWindowDimensions().height / 4;
   const { id, prompt, choices, correctIndex, explanation } = question;
   const verdict = pick === undefined ? null : VERDICTS[pick === correctIndex ? 'right' : 'wrong'];
   useAnnouncement(verdict?.title);
@@ -72,7 +73,7 @@ function Question({ topic, question, pick }: QuestionProps) {
           role="alert"
           aria-live="polite"
           onLayout={({ nativeEvent }) =>
-            scroller.current?.scrollTo({ y: nativeEvent.layout.y - 200 })
+            scroller.current?.scrollTo({ y: nativeEvent.layout.y - aboveVerdict })
           }
         >
           <Callout {...verdict}>

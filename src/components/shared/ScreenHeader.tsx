@@ -3,10 +3,17 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACE } from '@/theme';
+import { widthOfText } from '@/services/text/letterWidths';
+import { SIZE, SPACE, useCurrentTheme } from '@/theme';
 
+import { useColumnWidth } from './columnWidth';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
+
+/** Back and two actions. */
+const MOST_BUTTONS = 3;
+/** The buttons reach into the page's margin, so that their icons line up with the column. */
+const OVERHANG = SPACE.md - SPACE.xs;
 
 export interface HeaderProps {
   title: string;
@@ -19,6 +26,9 @@ export interface HeaderProps {
 
 export function ScreenHeader({ title, tab, hideBack, actions }: HeaderProps) {
   const navigation = useNavigation();
+  const { fontFamily, fontSize } = useCurrentTheme().text.heading;
+  const room = useColumnWidth() - SIZE.touch * (actions ? MOST_BUTTONS : 1) + 2 * OVERHANG;
+  const isLong = widthOfText(title, fontFamily, fontSize) > room;
   const hasBack = !tab && !hideBack;
   return (
     <View style={[styles.header, !hasBack && styles.indented]}>
@@ -27,7 +37,7 @@ export function ScreenHeader({ title, tab, hideBack, actions }: HeaderProps) {
       )}
       <ThemedText
         level={1}
-        variant={tab ? 'title' : title.length > 18 ? 'strong' : 'heading'}
+        variant={tab ? 'title' : isLong ? 'strong' : 'heading'}
         maxScale={1.25}
         numberOfLines={3}
         style={styles.title}
@@ -44,7 +54,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.header,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: SPACE.xs - SPACE.md,
+    marginHorizontal: -OVERHANG,
   },
   indented: { marginLeft: 0 },
   title: { flex: 1, paddingVertical: SPACE.xs },

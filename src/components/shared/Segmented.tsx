@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
 
+import { useColumnWidth } from './columnWidth';
 import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 import { useRevealSelected } from './useRevealSelected';
@@ -19,11 +20,12 @@ interface Props<Value> {
 export function Segmented<Value>({ label, options, value, onChange, scrolls }: Props<Value>) {
   const styles = useStyles();
   const { scrollerRef, trackOption } = useRevealSelected(value);
+  const margin = (useWindowDimensions().width - useColumnWidth()) / 2;
   const group = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.row, scrolls ? styles.inset : styles.wraps]}
+      style={[styles.row, scrolls ? { paddingHorizontal: margin } : styles.wraps]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -50,7 +52,7 @@ export function Segmented<Value>({ label, options, value, onChange, scrolls }: P
       ref={scrollerRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
+      style={[styles.scroller, { marginHorizontal: -margin }]}
     >
       {group}
     </ScrollView>
@@ -58,9 +60,8 @@ export function Segmented<Value>({ label, options, value, onChange, scrolls }: P
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.md },
+  scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: SPACE.sm },
-  inset: { paddingHorizontal: SPACE.md },
   wraps: { flexWrap: 'wrap' },
   option: {
     flexGrow: 1,
