@@ -41,6 +41,14 @@ test('the tabs can be reached from the Topics list without passing every topic',
   await expect(page.getByRole('tab', { name: 'Me' })).toBeFocused();
 });
 
+test('going back returns the focus to the row that was opened', async ({ page }) => {
+  const row = page.getByRole('button', { name: 'Linear equations, Basic' });
+  await page.goto('/topics');
+  await tabTo(row, 'Enter');
+  await tabTo(page.getByRole('button', { name: 'Back' }), 'Enter');
+  await expect(row).toBeFocused();
+});
+
 test('a topic can be found, a trial started and its quiz taken by keyboard alone', async ({
   page,
 }) => {

@@ -82,6 +82,24 @@ test('a category can be jumped to, and its formula sheet holds no locked topic',
   await expect(page.getByRole('heading', { name: 'Hyperbolic functions' })).toHaveCount(0);
 });
 
+test('tapping the Topics tab again returns its list to the top', async ({ page }) => {
+  const first = page.getByTestId('topic-row-expanding-brackets');
+  await page.goto('/topics');
+  await page.getByTestId('topic-row-logarithms').scrollIntoViewIfNeeded();
+  await expect(first).not.toBeInViewport();
+  await page.getByRole('tab', { name: 'Topics' }).click();
+  await expect(first).toBeInViewport();
+});
+
+test('a tablet shows every category at once, and a link may have capitals', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await page.goto('/sheet/Geometry');
+  await expect(page.getByRole('radio', { name: 'Geometry' })).toBeChecked();
+  for (const name of ['Favourites', 'Other']) {
+    await expect(page.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('the app asks the network for nothing but its own files', async ({
   page,
   context,

@@ -5,6 +5,8 @@ import { CrashGuard } from '@/screens/CrashGuard';
 import { LockedScreen } from '@/screens/LockedScreen';
 import type { StackRoutes } from '@/types/routes';
 
+import { useFocusReturn } from './useFocusReturn';
+
 /** Routes that are Pro whatever their parameters. A topic and a quiz apply the gate themselves. */
 const PRO_TITLES: Partial<Record<keyof StackRoutes, string>> = {
   Example: 'Solved example',
@@ -16,6 +18,7 @@ const PRO_TITLES: Partial<Record<keyof StackRoutes, string>> = {
 
 /** Wraps every stack screen, so a link passes the same gate as a tap. */
 export function ScreenShell({ name, children }: { name: keyof StackRoutes; children: ReactNode }) {
+  useFocusReturn();
   const canOpen = useCanOpen();
   const proTitle = PRO_TITLES[name];
   return (

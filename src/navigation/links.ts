@@ -3,7 +3,8 @@ import { createURL } from 'expo-linking';
 
 import type { StackRoutes } from '@/types/routes';
 
-const parse = { id: (id: string) => id.trim().toLowerCase() };
+const tidy = (part: string) => part.trim().toLowerCase();
+const parse = { id: tidy, section: tidy, of: tidy };
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [createURL('/')],
@@ -24,7 +25,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Example: { path: 'topic/:id/examples/:number', parse },
       Quiz: { path: 'topic/:id/quiz/questions', parse },
       QuizResult: { path: 'topic/:id/quiz/result', parse },
-      Sheet: 'sheet/:of?',
+      Sheet: { path: 'sheet/:of?', parse },
       Calculator: 'tools/calculator',
       Fraction: 'tools/fraction',
       Equation: 'tools/equation',

@@ -23,8 +23,7 @@ function OpenTopic({
   const available = TOPIC_SECTIONS.filter(
     (name) => name !== 'calculator' || loading.value?.calculator
   );
-  const current =
-    available.find((name) => name === route.params.section?.toLowerCase()) ?? 'explanation';
+  const current = available.find((name) => name === route.params.section) ?? 'explanation';
   const { Body } = SECTIONS[current];
   const openNotes = () => navigation.navigate('Notes', { id: listing.id });
   return (

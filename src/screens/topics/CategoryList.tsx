@@ -1,6 +1,7 @@
+import { useScrollToTop } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Sigma from 'lucide-react-native/icons/sigma';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton, ThemedText, useColumnStyle } from '@/components/shared';
@@ -40,11 +41,14 @@ const CategoryHeading = memo(function CategoryHeading({ category }: { category: 
 export function CategoryList({ only }: { only: Category | null }) {
   const styles = useStyles();
   const column = useColumnStyle();
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
   const all = (only ? [only] : CATEGORIES).flatMap((name) => [name, ...TOPICS_BY_CATEGORY[name]]);
   const { count, scrollProps } = useRowsInReach(all.length);
   const rows = all.slice(0, count);
   return (
     <ScrollView
+      ref={scroller}
       {...scrollProps}
       style={styles.list}
       contentContainerStyle={[column, styles.content]}
