@@ -1,14 +1,17 @@
 import { foldText } from './fold';
 
 /** Letters part from digits, so `b^2-4ac`, `b² − 4ac` and `b2-4ac` are the same words. */
-const WORD = /[a-z\u00df-\u00f6\u00f8-\u03ff]+|\d+|[%√∫∑∞]/g;
+const WORD = /[a-z\u00df-\u00f6\u00f8-\u03ff]+|\d+|[%√∫∑∞|<>]/g;
 
 const FILLER = new Set(
   `a about an and are at be between by calculate calculating can could did do does doing explain
-  find finding for from get given help how i if in into is it its me my need of on or out please
+  find finding for from get help how i if in into is it its me my need of on or out please
   should tell that the their them there these they this to use used using versus vs want was we
   what whats when where which why will with work working would you your`.split(/\s+/)
 );
+
+/** Beside a sign, as in "a + bi" and "v = u + at", these are algebra and not filler. */
+const ALGEBRA = /\b(at?|i)(?= ?[+=|])|(?<=[+=|(] ?)(at?|i)\b/g;
 
 const GREEK_NAMES: Record<string, string> = {
   α: 'alpha',
@@ -49,7 +52,8 @@ export function withoutFiller(words: string[]): string[] {
 
 /** The distinct words that say what a name or query is about. */
 export function keyWords(text: string): string[] {
-  return [...new Set(withoutFiller(toWords(text)))];
+  const algebra = new Set(foldText(text).match(ALGEBRA));
+  return [...new Set(toWords(text))].filter((word) => algebra.has(word) || !FILLER.has(word));
 }
 
 /** Guesses at a word's other forms. Most are not words, and so match nothing. */

@@ -32,6 +32,13 @@ test.each([
   ['slope', 'straight-line-graphs'],
   ['SOHCAHTOA', 'right-angled-trigonometry'],
   ['how do i find the nth term', 'sequences'],
+  ['a+bi', 'complex-numbers'],
+  ['v = u + at', 'kinematics'],
+  ['sin(A−B)', 'compound-double-angles'],
+  ['P(A|B)', 'conditional-probability'],
+  ['given that', 'conditional-probability'],
+  ['|x|', 'modulus-function'],
+  ['<=', 'inequalities'],
 ])('"%s" finds %s first', (query, id) => {
   expect(searchTopics(index, query)[0]).toBe(id);
 });
