@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, expectAccessible, startTrial, test } from './support';
+import { TOPICS } from './support/library';
 
 const DAY = 24 * 60 * 60 * 1000;
 const LOCKED = /Pro, locked$/;
@@ -8,30 +9,21 @@ const LOCKED = /Pro, locked$/;
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const topicRows = (page: Page) => page.getByTestId(/^topic-row-/);
 
-/** Scrolls through the Topics list, which draws only the rows near the screen. */
-async function listTopics(page: Page, until = (_locked: string[]) => false) {
-  const locks = new Map<string, boolean>();
-  const ids = (locked: boolean) => [...locks].filter((it) => it[1] === locked).map(([id]) => id);
-  await topicRows(page).first().waitFor();
-  for (let seen = -1; seen < locks.size && !until(ids(true));) {
-    seen = locks.size;
-    const rows = await topicRows(page).evaluateAll((all) =>
-      all.map((row) => ({
-        id: row.getAttribute('data-testid')!.replace('topic-row-', ''),
-        label: row.querySelector('[aria-label]')!.getAttribute('aria-label')!,
-      }))
-    );
-    for (const { id, label } of rows) locks.set(id, LOCKED.test(label));
-    if (until(ids(true))) break;
-    await topicRows(page).last().scrollIntoViewIfNeeded();
-    await page.waitForTimeout(500);
-  }
-  return { open: ids(false), locked: ids(true) };
+/** Waits for the whole Topics list, which draws its later rows while it is still. */
+async function listTopics(page: Page) {
+  await expect(topicRows(page)).toHaveCount(TOPICS.length);
+  const idsOf = (rows: Locator) =>
+    rows.evaluateAll((all) => all.map((row) => row.dataset.testid!.replace('topic-row-', '')));
+  const lock = button(page, LOCKED);
+  return {
+    open: await idsOf(topicRows(page).filter({ hasNot: lock })),
+    locked: await idsOf(topicRows(page).filter({ has: lock })),
+  };
 }
 
 async function tapLockedTopic(page: Page) {
   await page.goto('/topics');
-  const { locked } = await listTopics(page, (found) => found.length > 0);
+  const { locked } = await listTopics(page);
   const row = page.getByTestId(`topic-row-${locked[0]}`);
   await row.getByRole('button', { name: LOCKED }).click();
   return { id: locked[0], row };

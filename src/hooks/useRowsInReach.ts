@@ -7,7 +7,9 @@ import {
 
 const FIRST_ROWS = 13;
 const MORE_ROWS = 18;
-const SCREENS_AHEAD = 2.5;
+/** Most rows are drawn while the list is still, which leaves a scroll little to do. */
+const SCREENS_AHEAD = { still: 15, moving: 2.5 };
+const STILL_AFTER_MS = 400;
 
 /**
  * How many rows of a scroll view to draw: more are added, between frames, as its end comes near.
@@ -16,20 +18,31 @@ const SCREENS_AHEAD = 2.5;
 export function useRowsInReach(total: number) {
   const { height } = useWindowDimensions();
   const [count, setCount] = useState(FIRST_ROWS);
-  const known = useRef({ offset: 0, asked: FIRST_ROWS });
+  const known = useRef({ offset: 0, contentHeight: 0, asked: FIRST_ROWS, drawn: FIRST_ROWS });
+  const untilStill = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const growIfNear = (contentHeight: number) => {
-    const ahead = contentHeight - known.current.offset - height;
+  const growIfNear = () => {
+    const { offset, contentHeight, asked, drawn } = known.current;
     // A browser gives a hidden screen no height. Asking twice would restart the drawing.
-    if (contentHeight === 0 || known.current.asked > count) return;
-    if (count >= total || ahead > SCREENS_AHEAD * height) return;
-    known.current.asked = count + MORE_ROWS;
-    startTransition(() => setCount(count + MORE_ROWS));
+    if (contentHeight === 0 || asked > drawn || drawn >= total) return;
+    const reach = SCREENS_AHEAD[untilStill.current ? 'moving' : 'still'] * height;
+    if (contentHeight - offset - height > reach) return;
+    known.current.asked = drawn + MORE_ROWS;
+    startTransition(() => setCount(drawn + MORE_ROWS));
+  };
+  const onContentSizeChange = (_width: number, contentHeight: number) => {
+    Object.assign(known.current, { contentHeight, drawn: count });
+    growIfNear();
   };
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    known.current.offset = nativeEvent.contentOffset.y;
-    growIfNear(nativeEvent.contentSize.height);
+    const { contentOffset, contentSize } = nativeEvent;
+    clearTimeout(untilStill.current);
+    untilStill.current = setTimeout(() => {
+      untilStill.current = undefined;
+      growIfNear();
+    }, STILL_AFTER_MS);
+    known.current.offset = contentOffset.y;
+    onContentSizeChange(contentSize.width, contentSize.height);
   };
-  const onContentSizeChange = (_width: number, contentHeight: number) => growIfNear(contentHeight);
   return { count, scrollProps: { onScroll, onContentSizeChange, scrollEventThrottle: 50 } };
 }

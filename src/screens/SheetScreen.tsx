@@ -92,7 +92,6 @@ export function SheetScreen({ route, navigation }: RouteProps<'Sheet'>) {
             extraData={covered}
             initialNumToRender={4}
             maxToRenderPerBatch={6}
-            windowSize={9}
             ListFooterComponent={<View style={{ paddingTop: SPACE.md }}>{ending}</View>}
             renderItem={({ item: { topic, item, first } }) => (
               <FormulaScope value={topic}>
