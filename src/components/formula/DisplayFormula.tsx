@@ -11,7 +11,7 @@ import { Sideways } from './Sideways';
 /** A formula that just misses the column shrinks this far before it is made to scroll. */
 const TIGHTEST_FIT = 0.82;
 /** And this far before it is broken into lines. */
-const SNUG_FIT = 0.9;
+export const SNUG_FIT = 0.9;
 
 /** The scale at which every line fits the room, or null if that would be too small. */
 export function scaleToFit({ lines, scale }: Drawing, room: number): number | null {

@@ -7,7 +7,7 @@ import type { Run } from '@/services/text/runs';
 import { joinIntoPhrases, splitIntoWords, type Phrase } from '@/services/text/words';
 import { FONT, type TextMetrics } from '@/theme';
 
-import { FormulaBlock, scaleToFit } from './DisplayFormula';
+import { FormulaBlock, scaleToFit, SNUG_FIT } from './DisplayFormula';
 import { boxOf, FormulaInk } from './FormulaInk';
 import { drawFormula, MATHS_SCALE, useFormulaSource } from './FormulaScope';
 import { FORMULA_MARGIN, widthOfRuns } from './measure';
@@ -36,7 +36,8 @@ export function MathsParagraph({ runs, textStyle, centred, ...actions }: Props) 
   const boldStyle = { ...textStyle, fontFamily: FONT.semibold };
 
   const renderFormula = (latex: string, maxWidth: number, key: number): ReactNode[] => {
-    const drawing = drawFormula(source, { latex, em: fontSize * MATHS_SCALE, maxWidth });
+    const em = fontSize * MATHS_SCALE;
+    const drawing = drawFormula(source, { latex, em, maxWidth: maxWidth / SNUG_FIT });
     const { lines, speech } = drawing;
     const scale = scaleToFit(drawing, maxWidth) ?? scaleToFit(drawing, room);
     if (!scale) return [<FormulaBlock key={key} drawing={drawing} room={room} />];
