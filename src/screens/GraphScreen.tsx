@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   aside: { width: '40%' },
   // With the keyboard open, the graph gives way first and then the fields scroll.
   graph: { flex: 1, minHeight: 160 },
-  scroller: { flexGrow: 0, flexShrink: 1 },
-  fields: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  // The scroller clips, so it leaves room round the fields for a focus ring.
+  scroller: { flexGrow: 0, flexShrink: 1, marginHorizontal: -SPACE.xs },
+  fields: { gap: SPACE.sm, padding: SPACE.xs, paddingBottom: SPACE.md },
 });
