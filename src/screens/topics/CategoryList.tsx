@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Sigma from 'lucide-react-native/icons/sigma';
 import { memo, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { IconButton, ThemedText, useColumnStyle } from '@/components/shared';
 import { TopicRow, TopicShortcut } from '@/components/topic';
@@ -51,7 +51,7 @@ export function CategoryList({ only }: { only: Category | null }) {
       ref={scroller}
       {...scrollProps}
       style={styles.list}
-      contentContainerStyle={[column, styles.content]}
+      contentContainerStyle={[column, styles.content, Platform.OS === 'web' && styles.paintedOnce]}
       // "Continue reading" is child 0.
       stickyHeaderIndices={rows.flatMap((row, index) => (typeof row === 'string' ? index + 1 : []))}
     >
@@ -70,6 +70,8 @@ export function CategoryList({ only }: { only: Category | null }) {
 const useStyles = themedStyles(({ colors }) => ({
   list: { marginTop: SPACE.sm },
   content: { gap: SPACE.sm, paddingBottom: SPACE.lg },
+  // Chromium repaints a long list every 512 px of a scroll, unless it has a perspective.
+  paintedOnce: { transform: [{ perspective: 1000 }] },
   heading: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.page },
   name: { flex: 1 },
 }));
