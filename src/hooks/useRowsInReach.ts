@@ -31,7 +31,9 @@ export function useRowsInReach(total: number) {
     startTransition(() => setCount(drawn + MORE_ROWS));
   };
   const onContentSizeChange = (_width: number, contentHeight: number) => {
-    Object.assign(known.current, { contentHeight, drawn: count });
+    known.current.contentHeight = contentHeight;
+    // In a browser, a scroll's last event can reach an earlier render's handler.
+    known.current.drawn = Math.max(known.current.drawn, count);
     growIfNear();
   };
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
